@@ -1,5 +1,8 @@
+import { readdir } from 'node:fs/promises';
+import { parse } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
+import type { Queryable } from './queryable.ts';
 
 const migrationsDirectory = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -14,4 +17,23 @@ export async function runMigrations(databaseUrl: string): Promise<string[]> {
     log: () => {},
   });
   return migrations.map((migration) => migration.name);
+}
+
+async function listAppliedMigrations(db: Queryable): Promise<string[]> {
+  const table = await db.query(`SELECT 1 WHERE to_regclass('schema_migrations') IS NOT NULL`);
+  if (table.rowCount === 0) return [];
+  const { rows } = await db.query<{ name: string }>('SELECT name FROM schema_migrations');
+  return rows.map((row) => row.name);
+}
+
+export async function assertDatabaseMigrated(db: Queryable): Promise<void> {
+  const appliedNames = await listAppliedMigrations(db);
+  const pendingFiles = (await readdir(migrationsDirectory)).filter(
+    (file) => file.endsWith('.sql') && !appliedNames.includes(parse(file).name),
+  );
+  if (pendingFiles.length > 0) {
+    throw new Error(
+      `The database has ${pendingFiles.length} pending migration(s). Run "npm run cli -- migrate".`,
+    );
+  }
 }
