@@ -1,0 +1,52 @@
+import { getDistance } from 'geolib';
+import type { Course, Place, Route } from '@/api/generated';
+import type { Coordinates } from '@/services/types';
+
+const MAX_COURSE_COUNT = 100;
+const MAX_PLACE_COUNT = 10;
+/** Differs from the app's estimate of 1.3, so a test can distinguish the two. */
+const ROAD_FACTOR = 1.28;
+const METERS_PER_SECOND = 12;
+
+export type Query = Record<string, string | undefined>;
+
+export function findCourses(courses: Course[], query: Query): Course[] {
+  const origin = { lat: Number(query.lat), lng: Number(query.lng) };
+  const radiusMeters = Number(query.radiusKm ?? 25) * 1000;
+  const types = query.types ? query.types.split(',') : null;
+  const isListed = (course: Course): boolean =>
+    query.includePrivate === 'true' ||
+    course.access !== 'private' ||
+    course.availabilityMode === 'live';
+
+  return courses
+    .filter((course) => getDistance(origin, course) <= radiusMeters)
+    .filter((course) => !types || types.includes(course.type ?? 'unknown'))
+    .filter(isListed)
+    .sort((first, second) => getDistance(origin, first) - getDistance(origin, second))
+    .slice(0, MAX_COURSE_COUNT);
+}
+
+function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
+}
+
+export function findPlaces(places: Place[], text: string): Place[] {
+  return places
+    .filter((place) => foldText(place.name).includes(foldText(text)))
+    .slice(0, MAX_PLACE_COUNT);
+}
+
+function parsePosition(text: string): Coordinates {
+  const [lat, lng] = text.split(',');
+  return { lat: Number(lat), lng: Number(lng) };
+}
+
+/** `from` and `to` are "lat,lng". */
+export function createRoute(from: string, to: string): Route {
+  const meters = Math.round(getDistance(parsePosition(from), parsePosition(to)) * ROAD_FACTOR);
+  return { meters, durationSeconds: Math.round(meters / METERS_PER_SECOND) };
+}

@@ -1,0 +1,81 @@
+import path from 'node:path';
+import { act, cleanup, render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { api } from '@/api/generated';
+import { AppProviders } from '@/components/shell/AppProviders';
+import { createStore } from '@/store/createStore';
+import type { PhoneState } from '../../../dev/fakes/phoneState';
+import { startStubApi, type StubApi } from '../stubApi/startStubApi';
+import { createFakeServices, type FakeServicesOptions } from './createFakeServices';
+
+const routeContext = getMockContext(path.join(__dirname, '../../app'));
+
+interface RenderAppOptions extends Omit<FakeServicesOptions, 'apiUrl'> {
+  /** The route that the app opens at, as from a link. */
+  path?: string;
+  /** Runs before the app's first request. */
+  configureApi?: (stubApi: StubApi) => void;
+}
+
+let runningStore: ReturnType<typeof createStore> | undefined;
+const runningStubApis: StubApi[] = [];
+
+function stopApp() {
+  cleanup();
+  runningStore?.dispatch(api.util.resetApiState());
+  runningStore = undefined;
+}
+
+async function startApp(services, location) {
+  stopApp();
+  const store = createStore(services);
+  runningStore = store;
+  render(
+    <AppProviders services={services} store={store}>
+      <ExpoRoot context={routeContext} location={location} />
+    </AppProviders>,
+  );
+  // Flushes the updates that reading storage causes.
+  await act(async () => {});
+  return store;
+}
+
+afterEach(async () => {
+  stopApp();
+  await Promise.all(runningStubApis.splice(0).map((stubApi) => stubApi.stop()));
+});
+
+/** Renders the whole app, with the real router and store, against its own stub API over HTTP. */
+export async function renderApp({ path = '/', configureApi, ...options }: RenderAppOptions = {}) {
+  const stubApi = await startStubApi(() => services.clock.getNowMs());
+  runningStubApis.push(stubApi);
+  const { services, phone, storedValues } = createFakeServices({ ...options, apiUrl: stubApi.url });
+
+  let removeOfflineFault: (() => void) | undefined;
+  function synchronizeConnectivity() {
+    removeOfflineFault?.();
+    removeOfflineFault = phone.getState().isOnline ? undefined : stubApi.refuse({});
+  }
+  synchronizeConnectivity();
+  phone.subscribe(synchronizeConnectivity);
+  configureApi?.(stubApi);
+
+  const app = {
+    stubApi,
+    services,
+    storedValues,
+    records: phone.records,
+    store: await startApp(services, path),
+    updatePhone: (changes: Partial<PhoneState>) => act(async () => phone.update(changes)),
+    resume: () => act(async () => phone.resume()),
+    tapNotification: (tapPath: string) => act(async () => phone.tapNotification(tapPath)),
+    /** Ends the app, as the system does. Storage, the phone and the stub API keep their state. */
+    stop: stopApp,
+    /** Starts the app again with a new store. */
+    restart: async (restartPath = '/') => {
+      app.store = await startApp(services, restartPath);
+    },
+  };
+  return app;
+}
