@@ -1,0 +1,30 @@
+function createWordPattern(words: string[]): RegExp {
+  return new RegExp(`(?<![a-z])(${words.join('|')})(e?s)?(?![a-z])`);
+}
+
+/** Rates for an age group or a trade. "TTOO" is a tour operator's net price. */
+const personalStatusPattern = createWordPattern([
+  ...['junior', 'jr', 'child', 'children', 'kid', 'youth', 'student', 'senior', 'sr'],
+  ...['infantil', 'cadete', 'juvenil', 'nino', 'menor', 'estudiante'],
+  ...['military', 'veteran', 'employee', 'staff', 'pga', 'professional', 'profesional', 'ttoo'],
+]);
+
+const affiliationPattern = createWordPattern([
+  ...['member', 'membership', 'resident', 'pass ?holder', 'card ?holder'],
+  ...['soci[oa]', 'abonad[oa]', 'federad[oa]', 'accionista'],
+]);
+
+const visitorPattern = createWordPattern(['visitor', 'visitant', 'public', 'publico']);
+
+const negatedWordPattern = /\b(non|no|nao)[ -]?[a-z]+/g;
+
+/** Whether the name marks a rate that an adult visitor cannot book. "Non-resident" does not. */
+export function isRestrictedRate(rateName: string): boolean {
+  const name = rateName
+    .normalize('NFD')
+    .replace(/\p{Diacritic}/gu, '')
+    .toLowerCase()
+    .replace(negatedWordPattern, '');
+  if (personalStatusPattern.test(name)) return true;
+  return affiliationPattern.test(name) && !visitorPattern.test(name);
+}
