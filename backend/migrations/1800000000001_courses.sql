@@ -23,3 +23,29 @@ CREATE TABLE courses (
 );
 
 CREATE INDEX courses_position_index ON courses USING gist (ll_to_earth(lat, lng));
+
+CREATE TABLE sources (
+  name text PRIMARY KEY,
+  -- A course source with an attribution is third-party data. One without is the operator's own.
+  attribution text,
+  license text,
+  url text
+);
+
+-- The cleaned rows of each source. A course is the merge of its records.
+CREATE TABLE course_records (
+  source text NOT NULL REFERENCES sources (name) ON DELETE CASCADE,
+  key text NOT NULL,
+  course_id text NOT NULL REFERENCES courses (id) ON DELETE CASCADE,
+  -- Null for a course that was inserted finished: no import merges anything into it.
+  fields jsonb,
+  PRIMARY KEY (source, key)
+);
+
+CREATE INDEX course_records_course_index ON course_records (course_id);
+
+-- The result of each course's last merge. A column of courses that differs was edited by hand.
+CREATE TABLE course_merge_results (
+  course_id text PRIMARY KEY REFERENCES courses (id) ON DELETE CASCADE,
+  fields jsonb NOT NULL
+);

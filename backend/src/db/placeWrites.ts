@@ -1,0 +1,116 @@
+import { hash } from 'node:crypto';
+import type { Place } from '../contract/place.ts';
+import { queryInBatches } from './batches.ts';
+import type { Queryable } from './queryable.ts';
+
+export interface ImportedPlace extends Omit<Place, 'country' | 'kind'> {
+  kind: Exclude<Place['kind'], 'course'>;
+  population: number;
+  /** See `course_province` in the places migration. */
+  courseProvince: string | null;
+  /** Names and codes of the enclosing regions and the country. */
+  areaNames: string;
+  /** Spellings that rank like the name itself. */
+  spellings: string[];
+  /** Other names and postal codes, which match only from their start. */
+  alternateNames: string[];
+}
+
+export interface PlaceCounts {
+  added: number;
+  updated: number;
+  unchanged: number;
+  removed: number;
+}
+
+/** A town from which a course can take its municipality and province. */
+export interface Town extends Pick<Place, 'name' | 'countryCode' | 'lat' | 'lng' | 'timezone'> {
+  province: string;
+  population: number;
+}
+
+const LATER_WORD_PENALTY = 4;
+const ALTERNATE_NAME_PENALTY = 5;
+
+// The keys are inserted in index order, which is faster and keeps a prefix's rows together.
+const INSERT_STAGED_PLACES_SQL = `
+  INSERT INTO places (id, name, kind, region, country_code, lat, lng, timezone, population,
+    course_province, qualifiers, checksum)
+  WITH areas AS MATERIALIZED (
+    SELECT "areaNames", normalize_search_text("areaNames") AS words FROM staged_places GROUP BY 1
+  )
+  SELECT id, name, kind, region, "countryCode", lat, lng, timezone, population, "courseProvince",
+    ' ' || normalized_name || ' ' || areas.words || ' ', checksum
+  FROM staged_places JOIN areas USING ("areaNames");
+
+  INSERT INTO place_search_keys (key, weight, place_id)
+  SELECT key, least(31, round(4 * log(population + 100.0::float8))) - min(penalty), id
+  FROM (
+    SELECT id, population, key, CASE word_number WHEN 1 THEN 0 ELSE ${LATER_WORD_PENALTY} END
+    FROM staged_places,
+      unnest(list_search_keys(normalized_name)) WITH ORDINALITY AS keys (key, word_number)
+    UNION ALL
+    SELECT id, population, replace(normalize_search_text(unnest(spellings)), ' ', ''), 0
+    FROM staged_places
+    UNION ALL
+    SELECT id, population, replace(normalize_search_text(unnest("alternateNames")), ' ', ''),
+      ${ALTERNATE_NAME_PENALTY}
+    FROM staged_places
+  ) AS keys (id, population, key, penalty)
+  GROUP BY key, id, population
+  ORDER BY key COLLATE "C"`;
+
+async function insertPlaces(db: Queryable, places: ImportedPlace[]): Promise<void> {
+  const columns = `id text COLLATE "C", name text, kind text, region text, "countryCode" text,
+    lat float8, lng float8, timezone text, population integer, "courseProvince" text,
+    "areaNames" text, spellings text[], "alternateNames" text[], checksum text`;
+  await db.query(
+    `SET LOCAL work_mem = '128MB'; SET LOCAL jit = off;
+     CREATE TEMPORARY TABLE staged_places (${columns}, normalized_name text) ON COMMIT DROP`,
+  );
+  await queryInBatches(
+    db,
+    `INSERT INTO staged_places
+     SELECT *, normalize_search_text(name) FROM json_to_recordset($1) AS place (${columns})`,
+    places,
+  );
+  await db.query(INSERT_STAGED_PLACES_SQL);
+  await db.query('ANALYZE places, place_search_keys');
+}
+
+/** Makes `places` the whole gazetteer, writing only the differences. Needs a transaction. */
+export async function replacePlaces(db: Queryable, places: ImportedPlace[]): Promise<PlaceCounts> {
+  const { rows } = await db.query<{ id: string; checksum: string }>(
+    'SELECT id, checksum FROM places',
+  );
+  const staleChecksums = new Map(rows.map((row) => [row.id, row.checksum]));
+  const changedPlaces: (ImportedPlace & { checksum: string })[] = [];
+  for (const place of places) {
+    const checksum = hash('sha1', JSON.stringify(place), 'base64');
+    if (staleChecksums.get(place.id) === checksum) staleChecksums.delete(place.id);
+    else changedPlaces.push({ ...place, checksum });
+  }
+
+  const staleIds = [...staleChecksums.keys()];
+  await db.query('DELETE FROM place_search_keys WHERE place_id = ANY($1)', [staleIds]);
+  await db.query('DELETE FROM places WHERE id = ANY($1)', [staleIds]);
+  await insertPlaces(db, changedPlaces);
+
+  const updated = changedPlaces.filter((place) => staleChecksums.has(place.id)).length;
+  return {
+    added: changedPlaces.length - updated,
+    updated,
+    unchanged: places.length - changedPlaces.length,
+    removed: staleIds.length - updated,
+  };
+}
+
+/** Every town of the gazetteer, the most populous first. */
+export async function listTowns(db: Queryable): Promise<Town[]> {
+  const { rows } = await db.query<Town>(
+    `SELECT name, country_code AS "countryCode", lat, lng, timezone, population,
+       course_province AS province
+     FROM places WHERE course_province IS NOT NULL ORDER BY population DESC, id`,
+  );
+  return rows;
+}

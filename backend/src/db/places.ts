@@ -1,0 +1,138 @@
+import type { Place } from '../contract/place.ts';
+import { getCountryName } from './countries.ts';
+import type { Queryable } from './queryable.ts';
+import { listTypoVariants } from './typoVariants.ts';
+
+type Position = Pick<Place, 'lat' | 'lng'>;
+type PlaceRow = Omit<Place, 'country'>;
+
+export interface PlaceSearch {
+  query: string;
+  /** Favours results near this position. */
+  near?: Position;
+}
+
+/** One reading of a query: a name, then words that must occur in the name, region or country. */
+interface Reading {
+  key: string;
+  qualifiers: string[];
+}
+
+const MAX_RESULT_COUNT = 10;
+/** Courses get this many results when places could fill the list. */
+const RESERVED_COURSE_COUNT = 3;
+const MAX_WORD_COUNT = 12;
+const MIN_QUERY_LENGTH = 2;
+const MIN_COURSE_QUERY_LENGTH = 3;
+const TYPO_QUERY_LENGTH = { min: 4, max: 30 };
+
+// Equirectangular distance in km from ($1, $2), or null without a position. Ranking needs no more.
+const DISTANCE_KM_SQL = `111 * sqrt((lat - $1::float8) ^ 2
+  + (least(abs(lng - $2::float8), 360 - abs(lng - $2::float8)) * cosd($1::float8)) ^ 2)`;
+const HAS_PREFIX_SQL = 'keys.key >= reading.key AND keys.key < reading.key || chr(1114111)';
+
+// One index range per weight, heaviest first, so a short prefix costs no more than a long one.
+// Exact matches are read separately, so that a small town is found by its full name.
+const PREFIX_MATCHES_SQL = `
+  (SELECT keys.* FROM generate_series(31, 0, -1) AS tier, LATERAL (
+     SELECT * FROM place_search_keys AS keys WHERE weight = tier AND ${HAS_PREFIX_SQL} LIMIT 150
+   ) AS keys LIMIT 150)
+  UNION ALL
+  (SELECT * FROM place_search_keys AS keys WHERE keys.key = reading.key
+   ORDER BY weight DESC LIMIT 500)`;
+const TYPO_MATCHES_SQL = `
+  SELECT * FROM place_search_keys AS keys WHERE ${HAS_PREFIX_SQL} ORDER BY keys.key LIMIT 30`;
+
+/** A score is in the unit of `weight`: 4 points equal a factor of ten in population. */
+function buildRankingSql(matchesSql: string): string {
+  return `
+    SELECT id, name, kind, region, country_code AS "countryCode", lat, lng, timezone
+    FROM json_to_recordset($3) AS reading (key text, qualifiers text[]),
+      LATERAL (${matchesSql}) AS match,
+      LATERAL (SELECT * FROM places WHERE id = match.place_id LIMIT 1) AS place
+    WHERE reading.qualifiers = '{}' OR NOT EXISTS (
+      SELECT FROM unnest(reading.qualifiers) AS word WHERE strpos(place.qualifiers, ' ' || word) = 0
+    )
+    GROUP BY id, name, kind, region, country_code, lat, lng, timezone, population
+    ORDER BY max(
+        match.weight
+        + CASE WHEN match.key = reading.key THEN 6 ELSE 0 END
+        - CASE WHEN reading.qualifiers = '{}' THEN 0
+            WHEN strpos(place.qualifiers, ' ' || array_to_string(reading.qualifiers, ' ') || ' ') > 0
+            THEN 7 ELSE 14 END
+      ) - coalesce(3 * log(10 + ${DISTANCE_KM_SQL}), 0) DESC,
+      population DESC, id
+    LIMIT ${MAX_RESULT_COUNT}`;
+}
+
+async function findPlaces(
+  db: Queryable,
+  matchesSql: string,
+  readings: Reading[],
+  near?: Position,
+): Promise<PlaceRow[]> {
+  const values = [near?.lat, near?.lng, JSON.stringify(readings)];
+  return (await db.query<PlaceRow>(buildRankingSql(matchesSql), values)).rows;
+}
+
+async function findCourses(db: Queryable, words: string[], near?: Position): Promise<PlaceRow[]> {
+  const { rows } = await db.query<PlaceRow>(
+    `SELECT id, name, 'course' AS kind, country_code AS "countryCode", lat, lng, timezone,
+       concat_ws(', ', nullif(municipality, ''), nullif(nullif(province, municipality), '')) AS region
+     FROM courses WHERE search_keys @@ $3::tsquery
+     ORDER BY ${DISTANCE_KM_SQL}, length(name), id LIMIT ${MAX_RESULT_COUNT}`,
+    // Normalised words contain no quote, backslash or tsquery operator.
+    [near?.lat, near?.lng, words.map((word) => `'${word}':*`).join(' & ')],
+  );
+  return rows;
+}
+
+async function splitQuery(db: Queryable, query: string): Promise<string[]> {
+  const { rows } = await db.query<{ words: string[] }>(
+    `SELECT string_to_array(normalize_search_text($1), ' ') AS words`,
+    // PostgreSQL text cannot hold NUL.
+    [query.replaceAll('\0', ' ')],
+  );
+  return rows[0]?.words.slice(0, MAX_WORD_COUNT) ?? [];
+}
+
+/** "san jose ca" reads as "sanjoseca", as "sanjose" in "ca", and as "san" in "jose ca". */
+function listReadings(words: string[]): Reading[] {
+  return words
+    .map((_, index) => ({
+      key: words.slice(0, index + 1).join(''),
+      qualifiers: words.slice(index + 1),
+    }))
+    .filter(({ key }) => key.length >= MIN_QUERY_LENGTH);
+}
+
+function listTypoReadings(readings: Reading[]): Reading[] {
+  return readings
+    .filter(({ key }) => key.length >= TYPO_QUERY_LENGTH.min && key.length <= TYPO_QUERY_LENGTH.max)
+    .filter(({ key }) => !/\d/.test(key))
+    .slice(-3)
+    .flatMap(({ key, qualifiers }) =>
+      listTypoVariants(key).map((variant) => ({ key: variant, qualifiers })),
+    );
+}
+
+async function findMatches(db: Queryable, { query, near }: PlaceSearch): Promise<PlaceRow[]> {
+  const words = await splitQuery(db, query);
+  const readings = listReadings(words);
+  if (readings.length === 0) return [];
+
+  const places = await findPlaces(db, PREFIX_MATCHES_SQL, readings, near);
+  const canMatchCourse = words.some((word) => word.length >= MIN_COURSE_QUERY_LENGTH);
+  const courses = canMatchCourse ? await findCourses(db, words, near) : [];
+  if (places.length + courses.length === 0) {
+    return findPlaces(db, TYPO_MATCHES_SQL, listTypoReadings(readings), near);
+  }
+  const placeCount = MAX_RESULT_COUNT - Math.min(courses.length, RESERVED_COURSE_COUNT);
+  return [...places.slice(0, placeCount), ...courses].slice(0, MAX_RESULT_COUNT);
+}
+
+/** Up to 10 suggestions: places by relevance, then courses by distance. */
+export async function searchPlaces(db: Queryable, search: PlaceSearch): Promise<Place[]> {
+  const rows = await findMatches(db, search);
+  return rows.map((row) => ({ ...row, country: getCountryName(row.countryCode) }));
+}

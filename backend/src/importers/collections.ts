@@ -1,0 +1,18 @@
+/** `Map.groupBy`, which Node 20 lacks. */
+export function groupBy<Item>(
+  items: Iterable<Item>,
+  getKey: (item: Item) => string,
+): Map<string, [Item, ...Item[]]> {
+  const groups = new Map<string, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function listDistinct<Item>(items: Item[]): Item[] {
+  return [...new Set(items)];
+}

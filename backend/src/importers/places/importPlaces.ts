@@ -1,0 +1,20 @@
+import type pg from 'pg';
+import { replacePlaces, type PlaceCounts } from '../../db/placeWrites.ts';
+import { lockCatalogue, PLACES_SOURCE_NAME, saveSource } from '../../db/sources.ts';
+import { withTransaction } from '../../db/transaction.ts';
+import { GEONAMES_CREDIT } from '../credits.ts';
+import type { Gazetteer } from './geonames.ts';
+import { distinguishNamesakes } from './namesakes.ts';
+import { addPostalLocalities } from './postalLocalities.ts';
+import { buildTownPlaces } from './towns.ts';
+
+/** Replaces the stored places with those of `gazetteer`, in one transaction. */
+export async function importPlaces(pool: pg.Pool, gazetteer: Gazetteer): Promise<PlaceCounts> {
+  const townPlaces = buildTownPlaces(gazetteer.towns, gazetteer.divisionNames);
+  const places = distinguishNamesakes(addPostalLocalities(townPlaces, gazetteer.postalRows));
+  return withTransaction(pool, async (db) => {
+    await lockCatalogue(db);
+    await saveSource(db, { name: PLACES_SOURCE_NAME, credit: GEONAMES_CREDIT });
+    return replacePlaces(db, places);
+  });
+}

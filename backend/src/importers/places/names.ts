@@ -1,0 +1,68 @@
+import { getCountryName } from '../../db/countries.ts';
+
+const DIVISION_WORDS =
+  'prov[ií]nc(?:e|ia|ie)|citt[aà] metropolitana|metropolitan city|d[eé]parte?ment|departamento|' +
+  'munic[ií]pio|municipality|municipiul|comuna|commune|gemeente|partido|distrito|arrondissement|' +
+  'regierungsbezirk|politischer bezirk|bezirk|landkreis|okres|obshtina|amphoe|kabupaten|kanton|' +
+  'canton|(?:royal |metropolitan |city and )?borough(?= of)|(?:state|county|city)(?= of)';
+const DIVISION_PREFIX_PATTERN = new RegExp(
+  `^(?:${DIVISION_WORDS})(?: autonoma)? (?:(?:of|de|del|di|da|do|du|des|della) |d['’]|dell['’])?(?=\\p{Lu}|la )`,
+  'iu',
+);
+const DIVISION_SUFFIX_PATTERN = / (?:province|department|kommune?|municipality|İlçesi)$/iu;
+
+/** Names in common use that CLDR lacks. */
+const COUNTRY_ALIASES: Record<string, string> = {
+  AE: 'UAE',
+  CZ: 'Czech Republic',
+  GB: 'UK Great Britain',
+  NL: 'The Holland',
+  TR: 'Turkey',
+  US: 'USA of America',
+};
+
+const ABBREVIATIONS: [string, string][] = [
+  ['Saint', 'St'],
+  ['Sankt', 'St'],
+  ['Sainte', 'Ste'],
+  ['Fort', 'Ft'],
+  ['Mount', 'Mt'],
+];
+
+/** "Provincia de Málaga" becomes "Málaga". */
+export function removeDivisionWords(name: string): string {
+  return name.replace(DIVISION_PREFIX_PATTERN, '').replace(DIVISION_SUFFIX_PATTERN, '');
+}
+
+/** "Saint Andrews" gives "St Andrews", and "St. Louis" gives "Saint Louis". */
+export function listSpellings(name: string): string[] {
+  const words = name.split(/[ .-]+/);
+  return ABBREVIATIONS.flatMap(([full, short]) => {
+    if (!words.includes(full) && !words.includes(short)) return [];
+    const [from, to] = words.includes(full) ? [full, short] : [short, full];
+    return words.map((word) => (word === from ? to : word)).join(' ');
+  });
+}
+
+const countryNamesByCode = new Map<string, string>();
+
+/** The code, the English name and the name in the country's main language. */
+export function getCountryNames(countryCode: string): string {
+  let names = countryNamesByCode.get(countryCode);
+  if (names === undefined) {
+    const { language } = new Intl.Locale('und', { region: countryCode }).maximize();
+    const localName = new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(countryCode);
+    const alias = COUNTRY_ALIASES[countryCode];
+    names = [...new Set([countryCode, getCountryName(countryCode), alias, localName])].join(' ');
+    countryNamesByCode.set(countryCode, names);
+  }
+  return names;
+}
+
+/** The postal abbreviation where GeoNames uses it as the code ("AZ"), else initials ("NSW"). */
+export function getRegionAbbreviation(admin1Code: string, name: string): string {
+  const code = admin1Code.slice(3);
+  if (/^[A-Z]+$/.test(code)) return code;
+  const initials = name.match(/\p{Lu}/gu) ?? [];
+  return initials.length > 1 ? initials.join('') : '';
+}

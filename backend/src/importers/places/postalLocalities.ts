@@ -1,0 +1,67 @@
+import { groupBy, listDistinct } from '../collections.ts';
+import { createSpatialIndex, getDistanceKm } from '../geometry.ts';
+import { foldName } from '../text.ts';
+import { findLandTimezone } from '../timezones.ts';
+import type { PostalRow } from './geonames.ts';
+import { getCountryNames, listSpellings } from './names.ts';
+import type { DraftPlace } from './towns.ts';
+
+/** A postal locality this close to a town of its name is that town. */
+const SAME_TOWN_RADIUS_KM = 20;
+
+/** Postal files sort an article last: "Palmer, El" is "El Palmer". */
+function restoreArticle(name: string): string {
+  return name.replace(
+    /^(.+?)(?:, | \()(El|La|Los|Las|Els|Les|Es|Sa|A|O|As|Os|Le|The)\)?$/,
+    '$2 $1',
+  );
+}
+
+/** Adds the postal codes to the towns in `places`, and a place for every other locality. */
+export function addPostalLocalities(places: DraftPlace[], postalRows: PostalRow[]): DraftPlace[] {
+  const countryCodes = new Set(postalRows.map((row) => row.countryCode));
+  const towns = places.filter(
+    (place) => countryCodes.has(place.countryCode) && place.id.startsWith('town-'),
+  );
+  const findNearbyTowns = createSpatialIndex(towns, (town) => town);
+  const townsByName = groupBy(
+    towns.flatMap((town) => [town.name, ...town.alternateNames].map((name) => ({ name, town }))),
+    ({ name }) => foldName(name),
+  );
+  const rowsByLocality = groupBy(postalRows, ({ countryCode, divisionNames, name }) =>
+    foldName([countryCode, ...divisionNames, restoreArticle(name)].join(' ')),
+  );
+
+  const localities: DraftPlace[] = [];
+  for (const [localityKey, rows] of rowsByLocality) {
+    const [row] = rows;
+    const name = restoreArticle(row.name);
+    const postalCodes = listDistinct(rows.map(({ postalCode }) => postalCode));
+    const sameTown = townsByName
+      .get(foldName(name))
+      ?.find(({ town }) => getDistanceKm(town, row) <= SAME_TOWN_RADIUS_KM)?.town;
+    if (sameTown) {
+      sameTown.alternateNames = [...sameTown.alternateNames, ...postalCodes];
+      continue;
+    }
+    const timezone = findLandTimezone(row) ?? findNearbyTowns(row, { limit: 1 })[0]?.timezone;
+    if (timezone === undefined) continue;
+    localities.push({
+      id: `postal-${localityKey.replaceAll(' ', '-')}`,
+      name,
+      kind: 'locality',
+      region: listDistinct(row.divisionNames.slice(-2).toReversed()).join(', '),
+      subregion: row.postalCode,
+      countryCode: row.countryCode,
+      lat: row.lat,
+      lng: row.lng,
+      timezone,
+      population: 0,
+      courseProvince: null,
+      areaNames: [...row.divisionNames, getCountryNames(row.countryCode)].join(' '),
+      spellings: listSpellings(name),
+      alternateNames: postalCodes,
+    });
+  }
+  return [...places, ...localities];
+}
