@@ -7,6 +7,7 @@ import {
   saveIntegrations,
 } from '../db/integrations.ts';
 import { withTransaction } from '../db/transaction.ts';
+import { importIntegrations } from '../importers/integrations.ts';
 import { parseIntegration, type IntegrationInput } from '../providers/parseIntegration.ts';
 import { createAdapterRegistry } from '../providers/registry.ts';
 import type { AdapterRegistry } from '../providers/types.ts';
@@ -44,6 +45,13 @@ async function addIntegration(
   const subject = `the ${integration.adapter} integration of ${integration.courseId}`;
   if (counts.unchangedCount > 0) console.log(`No change to ${subject}.`);
   else console.log(`Saved ${subject}, with prices in ${integration.currency}.`);
+}
+
+async function importFile(pool: pg.Pool, adapters: AdapterRegistry, file: string): Promise<void> {
+  const result = await importIntegrations(pool, adapters, file);
+  const { addedCount, replacedCount, unchangedCount, ignoredHeaders } = result;
+  if (ignoredHeaders.length > 0) console.log(`Ignored columns: ${ignoredHeaders.join(', ')}.`);
+  console.log(`Added ${addedCount}, replaced ${replacedCount}, unchanged ${unchangedCount}.`);
 }
 
 async function printIntegrations(pool: pg.Pool, onlyFailing: boolean): Promise<void> {
@@ -90,6 +98,11 @@ export function registerIntegrationCommands(program: Command): void {
     .action((courseId: string, options: Omit<IntegrationInput, 'courseId'>) =>
       withDatabase((pool) => addIntegration(pool, adapters, { ...options, courseId })),
     );
+
+  program
+    .command('import-integrations <csv>')
+    .description('add or replace the integrations in a CSV file; one invalid row cancels all')
+    .action((file: string) => withDatabase((pool) => importFile(pool, adapters, file)));
 
   program
     .command('list-integrations')
