@@ -17,7 +17,7 @@ const serverSchema = databaseSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   HOST: z.string().default('0.0.0.0'),
   VALHALLA_URL: z.url({ protocol: /^https?$/, error: 'expected an http(s) URL' }).optional(),
-  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(3000),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(5000),
   TRUST_PROXY: z.coerce.number('expected the number of reverse proxies').int().min(0).default(0),
   CORS_ORIGINS: commaSeparatedSchema.default([]),
   REPLICA_COUNT: z.coerce.number().int().min(1).default(1),

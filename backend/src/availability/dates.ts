@@ -1,0 +1,50 @@
+import { DateTime } from 'luxon';
+import { ProblemError } from '../contract/problem.ts';
+import { SEARCH_RANGE_DAYS } from '../contract/requests.ts';
+
+/** Across a time zone border, today at the search origin differs from today at the course. */
+const SLACK_DAYS = 1;
+const NEAR_DATE_CACHE_SECONDS = 120;
+const LATER_DATE_CACHE_SECONDS = 300;
+
+/** Inclusive bounds, as YYYY-MM-DD. */
+export interface DateRange {
+  firstDate: string;
+  lastDate: string;
+}
+
+function getLocalDate(now: Date, timezone: string, dayOffset: number): string {
+  return DateTime.fromJSDate(now, { zone: timezone })
+    .plus({ days: dayOffset })
+    .toFormat('yyyy-MM-dd');
+}
+
+export function getCourseDateRange(now: Date, timezone: string): DateRange {
+  return {
+    firstDate: getLocalDate(now, timezone, -SLACK_DAYS),
+    lastDate: getLocalDate(now, timezone, SEARCH_RANGE_DAYS + SLACK_DAYS),
+  };
+}
+
+/** The dates that are in range for a course in at least one time zone. */
+export function getWorldwideDateRange(now: Date): DateRange {
+  return {
+    firstDate: getCourseDateRange(now, 'UTC-12').firstDate,
+    lastDate: getCourseDateRange(now, 'UTC+14').lastDate,
+  };
+}
+
+export function isDateInRange(date: string, { firstDate, lastDate }: DateRange): boolean {
+  return date >= firstDate && date <= lastDate;
+}
+
+export function assertDateInRange(date: string, range: DateRange): void {
+  if (isDateInRange(date, range)) return;
+  const detail = `date: expected a date from ${range.firstDate} to ${range.lastDate}`;
+  throw new ProblemError('invalidParameter', detail, 'date');
+}
+
+export function getCacheSeconds(date: string, now: Date, timezone: string): number {
+  const tomorrow = getLocalDate(now, timezone, 1);
+  return date <= tomorrow ? NEAR_DATE_CACHE_SECONDS : LATER_DATE_CACHE_SECONDS;
+}

@@ -1,0 +1,33 @@
+import { Router } from 'express';
+import { coursePathSchema, coursesQuerySchema, placesQuerySchema } from '../contract/requests.ts';
+import { findCoursesWithinRadius, getCourse } from '../db/courses.ts';
+import { searchPlaces } from '../db/places.ts';
+import type { Queryable } from '../db/queryable.ts';
+import { listCredits } from '../db/sources.ts';
+import { parseParameters } from './parseParameters.ts';
+
+export function createCatalogueRouter(db: Queryable): Router {
+  const router = Router();
+
+  router.get('/courses', async (request, response) => {
+    const query = parseParameters(coursesQuerySchema, request.query);
+    response.json(await findCoursesWithinRadius(db, query));
+  });
+
+  router.get('/courses/:id', async (request, response) => {
+    const { id } = parseParameters(coursePathSchema, request.params);
+    response.json(await getCourse(db, id));
+  });
+
+  router.get('/places', async (request, response) => {
+    const { q, lat, lng } = parseParameters(placesQuerySchema, request.query);
+    const near = lat !== undefined && lng !== undefined ? { lat, lng } : undefined;
+    response.json(await searchPlaces(db, { query: q, near }));
+  });
+
+  router.get('/credits', async (_request, response) => {
+    response.json(await listCredits(db));
+  });
+
+  return router;
+}

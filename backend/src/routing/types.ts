@@ -1,0 +1,7 @@
+import type { Position } from '../contract/requests.ts';
+import type { Route } from '../contract/route.ts';
+
+export interface RoutingClient {
+  /** One entry per destination, in order; null where there is no trustworthy road route. */
+  findRoutes: (origin: Position, destinations: Position[]) => Promise<(Route | null)[]>;
+}
