@@ -1,7 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
-import typescript from 'typescript-eslint';
+import { configs as typescriptConfigs } from 'typescript-eslint';
 
 const testFiles = ['mobile/test/**', '**/*.test.{ts,tsx}'];
 
@@ -51,7 +51,7 @@ export default defineConfig(
       'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } },
     },
   },
-  { files: ['**/*.{ts,tsx}'], rules: typescript.configs.strict.at(-1).rules },
+  { files: ['**/*.{ts,tsx}'], rules: typescriptConfigs.strict.at(-1).rules },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: [...testFiles, 'mobile/api/generated.ts'],

@@ -2,7 +2,7 @@
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 /** Dependencies that ship ES modules or JSX, in addition to those that jest-expo transforms. */
-const untranspiledPackages = ['@reduxjs/toolkit', 'immer', 'p-limit', 'react-redux', 'yocto-queue'];
+const untranspiledPackages = ['@reduxjs/toolkit', 'immer', 'p-queue', 'p-timeout', 'react-redux'];
 
 function createProject(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
