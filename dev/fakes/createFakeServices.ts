@@ -20,6 +20,8 @@ export interface FakeServicesOptions {
   storage: Services['storage'];
   createId: () => string;
   state?: Partial<PhoneState>;
+  /** Runs for each link, shared text and calendar event. */
+  onHandOff?: (entry: unknown) => void;
 }
 
 function addListener<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
@@ -64,6 +66,7 @@ export function createFakeServices(options: FakeServicesOptions): {
   async function recordHandOff<Entry>(entries: Entry[], entry: Entry): Promise<void> {
     if (!state.canOpenOtherApps) throw new Error('canOpenOtherApps is false.');
     entries.push(entry);
+    options.onHandOff?.(entry);
   }
 
   const services: Services = {

@@ -1,0 +1,34 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+const REAL_DATA_TESTS = 'test/realData/**/*.test.ts';
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('../mobile', import.meta.url)) } },
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000 } },
+    maxWorkers: 2,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'browser',
+          include: ['**/*.test.ts'],
+          exclude: [REAL_DATA_TESTS, '**/node_modules/**'],
+          globalSetup: 'test/support/globalSetup.ts',
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'real-data',
+          include: [REAL_DATA_TESTS],
+          hookTimeout: 900_000,
+          globalSetup: 'test/support/globalSetup.ts',
+        },
+      },
+    ],
+  },
+});
