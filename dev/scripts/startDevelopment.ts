@@ -69,7 +69,7 @@ async function startDevelopment(targetName: keyof typeof targets, args: string[]
   superviseChild(
     spawn('npm run dev --silent', {
       cwd: backendDirectory,
-      env: { CORS_ORIGINS: `http://localhost:${expoPort}`, ...process.env, PORT: apiPort },
+      env: { ...process.env, PORT: apiPort },
       shell: true,
       stdio: ['ignore', 'inherit', 'inherit'],
     }),
