@@ -1,6 +1,8 @@
-import { config } from 'dotenv';
+import { readFileSync } from 'node:fs';
+import { parse } from 'dotenv';
 
-/** Adds the variables of `dev.env` that are not already set to `process.env`. */
+/** Adds the variables of `dev.env` that are unset or empty to `process.env`. */
 export function loadDevEnvironment(): void {
-  config({ path: new URL('dev.env', import.meta.url), quiet: true });
+  const variables = parse(readFileSync(new URL('dev.env', import.meta.url)));
+  for (const [name, value] of Object.entries(variables)) process.env[name] ||= value;
 }

@@ -56,7 +56,7 @@ export const coursePathSchema = z.object({ id: courseIdSchema });
 export const coursesQuerySchema = z.object({
   lat: latitudeSchema,
   lng: longitudeSchema,
-  radiusKm: fromDecimalText(z.number().positive().max(100))
+  radiusKm: fromDecimalText(z.number().min(0.1).max(100))
     .default(25)
     .describe('Great-circle radius. The default is 25.'),
   types: z

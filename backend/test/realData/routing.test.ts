@@ -1,0 +1,60 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { buildEngine } from '../../dev/valhalla/graph.ts';
+import { startValhallaServer } from '../../dev/valhalla/server.ts';
+import { startTestServer, useTestDatabase } from '../support/server/testServer.ts';
+
+const { REAL_DATA_DIRECTORY } = process.env;
+const ANDORRA_LA_VELLA = '42.5078,1.5211';
+const VALL_D_ORDINO = '42.573,1.52056';
+const FONT_ROMEU = '42.505,2.037';
+const MALAGA = '36.72,-4.42';
+
+describe.skipIf(!REAL_DATA_DIRECTORY)("the real Valhalla engine on Andorra's roads", () => {
+  const database = useTestDatabase();
+  let graphDirectory, valhalla;
+
+  beforeAll(async () => {
+    graphDirectory = await mkdtemp(path.join(tmpdir(), 'teeward-graph-'));
+    const pbfPath = path.join(REAL_DATA_DIRECTORY, 'roads/andorra.osm.pbf');
+    valhalla = await startValhallaServer(await buildEngine(pbfPath, graphDirectory), 0);
+  });
+
+  afterAll(async () => {
+    await valhalla?.close();
+    await rm(graphDirectory, { recursive: true });
+  });
+
+  async function getRoutes(from, destinations) {
+    const environment = { VALHALLA_URL: `http://127.0.0.1:${valhalla.port}` };
+    const server = await startTestServer(database, { environment });
+    return (await server.get(`/routes?from=${from}&to=${destinations.join(';')}`)).body;
+  }
+
+  it("gives 11.1 km to Vall d'Ordino and null off the graph, in one request", async () => {
+    const routes = await getRoutes(ANDORRA_LA_VELLA, [FONT_ROMEU, VALL_D_ORDINO, MALAGA]);
+
+    expect(routes).toEqual([
+      null,
+      { meters: expect.closeTo(11_100, -2), durationSeconds: expect.any(Number) },
+      null,
+    ]);
+  });
+
+  it('gives null from an origin off the graph', async () => {
+    expect(await getRoutes(FONT_ROMEU, [VALL_D_ORDINO])).toEqual([null]);
+  });
+
+  it('keeps a route exact among 100 destinations on and off the graph', async () => {
+    const grid = Array.from(
+      { length: 99 },
+      (_, index) => `${42.42 + (index % 10) * 0.025},${1.4 + Math.floor(index / 10) * 0.04}`,
+    );
+
+    const routes = await getRoutes(ANDORRA_LA_VELLA, [...grid, VALL_D_ORDINO]);
+
+    expect(routes[99].meters).toBeCloseTo(11_100, -2);
+  });
+});
