@@ -22,22 +22,25 @@ export interface DemoProfile extends Layout {
   bookingWindowDays: number | null;
 }
 
-const weightedLayouts: [weight: number, layout: Layout][] = [
-  [7, { type: 'eighteen', holes: 18, par: 72, greenFeeUsd: 78 }],
-  [3, { type: 'eighteen', holes: 18, par: 71, greenFeeUsd: 62 }],
-  [1, { type: 'eighteen', holes: 18, par: 70, greenFeeUsd: 50 }],
-  [1, { type: 'eighteen', holes: 27, par: 72, greenFeeUsd: 105 }],
-  [1, { type: 'eighteen', holes: 36, par: 72, greenFeeUsd: 130 }],
-  [3, { type: 'nine', holes: 9, par: 36, greenFeeUsd: 34 }],
-  [2, { type: 'executive', holes: 18, par: 60, greenFeeUsd: 38 }],
-  [1, { type: 'par3', holes: 9, par: 27, greenFeeUsd: 21 }],
-  [1, { type: 'pitchPutt', holes: 18, par: 54, greenFeeUsd: 17 }],
+const par72: Layout = { type: 'eighteen', holes: 18, par: 72, greenFeeUsd: 78 };
+const par71: Layout = { type: 'eighteen', holes: 18, par: 71, greenFeeUsd: 60 };
+const resort: Layout = { type: 'eighteen', holes: 27, par: 72, greenFeeUsd: 115 };
+const nine: Layout = { type: 'nine', holes: 9, par: 36, greenFeeUsd: 34 };
+const executive: Layout = { type: 'executive', holes: 18, par: 60, greenFeeUsd: 38 };
+const par3: Layout = { type: 'par3', holes: 9, par: 27, greenFeeUsd: 21 };
+const pitchPutt: Layout = { type: 'pitchPutt', holes: 18, par: 54, greenFeeUsd: 17 };
+
+/** Repeats along the course number, so that any cluster of courses has a similar mix. */
+// prettier-ignore
+const layoutCycle = [
+  par72, par71, nine, par72, resort, executive, par72, par71, pitchPutt, par72,
+  par72, nine, par71, resort, par72, par3, par71,
 ];
-const layouts = weightedLayouts.flatMap(([weight, layout]) => Array<Layout>(weight).fill(layout));
 
 export function getDemoProfile(courseId: string): DemoProfile {
   const random = createRandom(`profile ${courseId}`);
-  const layout = random.pickItem(layouts);
+  const courseNumber = Number(courseId.slice(demoCourseIdPrefix.length));
+  const layout = layoutCycle[courseNumber % layoutCycle.length] ?? par72;
   return {
     ...layout,
     greenFeeUsd: layout.greenFeeUsd * random.getNumber(0.75, 1.3),

@@ -6,15 +6,15 @@ function createWordPattern(words: string[]): RegExp {
 const personalStatusPattern = createWordPattern([
   ...['junior', 'jr', 'child', 'children', 'kid', 'youth', 'student', 'senior', 'sr'],
   ...['infantil', 'cadete', 'juvenil', 'nino', 'menor', 'estudiante'],
-  ...['military', 'veteran', 'employee', 'staff', 'pga', 'professional', 'profesional', 'ttoo'],
+  ...['military', 'veteran', 'employee', 'staff', 'pga', 'professional', 'profesional', 'tt\\W*oo'],
 ]);
 
 const affiliationPattern = createWordPattern([
-  ...['member', 'membership', 'resident', 'pass ?holder', 'card ?holder'],
+  ...['member', 'membership', 'residente?', 'pass ?holder', 'card ?holder'],
   ...['soci[oa]', 'abonad[oa]', 'federad[oa]', 'accionista'],
 ]);
 
-const visitorPattern = createWordPattern(['visitor', 'visitant', 'public', 'publico']);
+const visitorPattern = createWordPattern(['visitor', 'visitante?', 'public', 'publico']);
 
 const negatedWordPattern = /\b(non|no|nao)[ -]?[a-z]+/g;
 

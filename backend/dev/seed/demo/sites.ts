@@ -26,22 +26,24 @@ const golfTowns = new Set([
 // Their sum is the app's default search radius, 25 km.
 const neighborRadiusKm = 22;
 const maxOffsetKm = 3;
+/** A city has few towns close to its center, so the center itself hosts the innermost sites. */
+const innerOffsetsKm = [3, 6, 9];
 const kmPerDegree = 111.2;
 
 function getExpectedCourseCount({ countryCode, name, population }: Town): number {
   if (golfTowns.has(`${countryCode} ${name}`) || population >= 500_000) return 10;
-  if (population >= 300_000) return 8;
+  if (population >= 250_000) return 8;
   if (population >= 100_000) return 2;
-  return population >= 5000 ? 1 : 0;
+  return population >= 8000 ? 1 : 0;
 }
 
 /** Leans towards the neighbouring towns, which keeps a coastal town's courses out of the sea. */
-function choosePosition(town: Town, neighbors: Town[], random: Random): Position {
+function choosePosition(town: Town, neighbors: Town[], offsetKm: number, random: Random): Position {
   const northward = neighbors.reduce((sum, { lat }) => sum + lat - town.lat, 0);
   const eastward = neighbors.reduce((sum, { lng }) => sum + lng - town.lng, 0);
   const spread = neighbors.length > 1 ? Math.PI / 4 : Math.PI;
   const bearing = Math.atan2(eastward, northward) + random.getNumber(-spread, spread);
-  const offsetDegrees = random.getNumber(0.8, maxOffsetKm) / kmPerDegree;
+  const offsetDegrees = (offsetKm * random.getNumber(0.6, 1)) / kmPerDegree;
   const lat = town.lat + offsetDegrees * Math.cos(bearing);
   const lng = town.lng + (offsetDegrees * Math.sin(bearing)) / Math.cos((lat * Math.PI) / 180);
   return {
@@ -68,10 +70,16 @@ export function chooseSites(towns: Town[]): Site[] {
     if (missingCount <= 0) continue;
     const hosts = findNeighbors(center);
     for (let index = 0; index < missingCount; index++) {
+      const innerOffsetKm =
+        missingCount > innerOffsetsKm.length ? innerOffsetsKm[index] : undefined;
       // Hosts are ordered by distance, so the sites spread from the center outwards.
-      const town = hosts[Math.floor((index / missingCount) * hosts.length)] ?? center;
+      const hostIndex = innerOffsetKm ? 0 : Math.floor((index / missingCount) * hosts.length);
+      const town = hosts[hostIndex] ?? center;
       const neighbors = town === center ? hosts : findNeighbors(town);
-      sites.push({ town, ...choosePosition(town, neighbors, random) });
+      sites.push({
+        town,
+        ...choosePosition(town, neighbors, innerOffsetKm ?? maxOffsetKm, random),
+      });
       for (const neighbor of neighbors) {
         nearbySiteCounts.set(neighbor, (nearbySiteCounts.get(neighbor) ?? 0) + 1);
       }
