@@ -26,7 +26,7 @@ CREATE INDEX courses_position_index ON courses USING gist (ll_to_earth(lat, lng)
 
 CREATE TABLE sources (
   name text PRIMARY KEY,
-  -- A course source with an attribution is third-party data. One without is the operator's own.
+  -- Null for the operator's own data.
   attribution text,
   license text,
   url text

@@ -47,11 +47,13 @@ CREATE TABLE place_search_keys (
   key text COLLATE "C" NOT NULL,
   -- 4 points per factor of ten in population, less a penalty for a secondary name.
   weight smallint NOT NULL CHECK (weight BETWEEN 0 AND 31),
+  is_alternate boolean NOT NULL,
   place_id text COLLATE "C" NOT NULL
 );
 
 CREATE INDEX place_search_keys_key_index ON place_search_keys (key);
-CREATE INDEX place_search_keys_weight_index ON place_search_keys (weight, key);
+-- Only this index supports ~>=~ and ~<~, so the planner cannot pick the other for a prefix search.
+CREATE INDEX place_search_keys_weight_index ON place_search_keys (weight, key text_pattern_ops);
 
 ALTER TABLE courses ADD COLUMN search_keys tsvector GENERATED ALWAYS AS (
   array_to_tsvector(list_search_keys(normalize_search_text(name)))

@@ -42,5 +42,14 @@ export async function insertFinishedCourses(
      SELECT $1, id, id FROM unnest($2::text[]) AS id ON CONFLICT DO NOTHING`,
     [sourceName, courses.map((course) => course.id)],
   );
-  await db.query('ANALYZE courses');
+  await analyzeCourses(db);
+}
+
+export async function deleteCourses(db: Queryable, courseIds: string[]): Promise<void> {
+  await db.query('DELETE FROM courses WHERE id = ANY($1)', [courseIds]);
+}
+
+/** Lets the planner use the indexes at once, instead of after the next automatic analysis. */
+export async function analyzeCourses(db: Queryable): Promise<void> {
+  await db.query('ANALYZE courses, course_records');
 }

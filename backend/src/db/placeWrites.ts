@@ -30,7 +30,8 @@ export interface Town extends Pick<Place, 'name' | 'countryCode' | 'lat' | 'lng'
 }
 
 const LATER_WORD_PENALTY = 4;
-const ALTERNATE_NAME_PENALTY = 5;
+/** A large city's other names are translations in use; a small town's are mostly historical. */
+const ALTERNATE_NAME_PENALTY_SQL = 'CASE WHEN population >= 100000 THEN 5 ELSE 7 END';
 
 // The keys are inserted in index order, which is faster and keeps a prefix's rows together.
 const INSERT_STAGED_PLACES_SQL = `
@@ -43,8 +44,9 @@ const INSERT_STAGED_PLACES_SQL = `
     ' ' || normalized_name || ' ' || areas.words || ' ', checksum
   FROM staged_places JOIN areas USING ("areaNames");
 
-  INSERT INTO place_search_keys (key, weight, place_id)
-  SELECT key, least(31, round(4 * log(population + 100.0::float8))) - min(penalty), id
+  INSERT INTO place_search_keys (key, weight, is_alternate, place_id)
+  SELECT key, least(31, round(4 * log(population + 100.0::float8))) - min(penalty),
+    min(penalty) > ${LATER_WORD_PENALTY}, id
   FROM (
     SELECT id, population, key, CASE word_number WHEN 1 THEN 0 ELSE ${LATER_WORD_PENALTY} END
     FROM staged_places,
@@ -54,7 +56,7 @@ const INSERT_STAGED_PLACES_SQL = `
     FROM staged_places
     UNION ALL
     SELECT id, population, replace(normalize_search_text(unnest("alternateNames")), ' ', ''),
-      ${ALTERNATE_NAME_PENALTY}
+      ${ALTERNATE_NAME_PENALTY_SQL}
     FROM staged_places
   ) AS keys (id, population, key, penalty)
   GROUP BY key, id, population

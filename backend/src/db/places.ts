@@ -15,7 +15,7 @@ export interface PlaceSearch {
 /** One reading of a query: a name, then words that must occur in the name, region or country. */
 interface Reading {
   key: string;
-  qualifiers: string[];
+  qualifier: string;
 }
 
 const MAX_RESULT_COUNT = 10;
@@ -24,42 +24,45 @@ const RESERVED_COURSE_COUNT = 3;
 const MAX_WORD_COUNT = 12;
 const MIN_QUERY_LENGTH = 2;
 const MIN_COURSE_QUERY_LENGTH = 3;
-const TYPO_QUERY_LENGTH = { min: 4, max: 30 };
+const TYPO_QUERY_LENGTH = { min: 4, max: 20 };
 
 // Equirectangular distance in km from ($1, $2), or null without a position. Ranking needs no more.
 const DISTANCE_KM_SQL = `111 * sqrt((lat - $1::float8) ^ 2
   + (least(abs(lng - $2::float8), 360 - abs(lng - $2::float8)) * cosd($1::float8)) ^ 2)`;
-const HAS_PREFIX_SQL = 'keys.key >= reading.key AND keys.key < reading.key || chr(1114111)';
+const PREFIX_END_SQL = '(reading_key || chr(1114111))';
 
 // One index range per weight, heaviest first, so a short prefix costs no more than a long one.
 // Exact matches are read separately, so that a small town is found by its full name.
 const PREFIX_MATCHES_SQL = `
-  (SELECT keys.* FROM generate_series(31, 0, -1) AS tier, LATERAL (
-     SELECT * FROM place_search_keys AS keys WHERE weight = tier AND ${HAS_PREFIX_SQL} LIMIT 150
-   ) AS keys LIMIT 150)
-  UNION ALL
-  (SELECT * FROM place_search_keys AS keys WHERE keys.key = reading.key
-   ORDER BY weight DESC LIMIT 500)`;
+  SELECT * FROM readings, LATERAL (
+    (SELECT keys.* FROM generate_series(31, 0, -1) AS tier, LATERAL (
+       SELECT * FROM place_search_keys
+       WHERE weight = tier AND key ~>=~ reading_key AND key ~<~ ${PREFIX_END_SQL} LIMIT 80
+     ) AS keys LIMIT 80)
+    UNION ALL
+    (SELECT * FROM place_search_keys WHERE key = reading_key ORDER BY weight DESC LIMIT 500)
+  ) AS keys`;
 const TYPO_MATCHES_SQL = `
-  SELECT * FROM place_search_keys AS keys WHERE ${HAS_PREFIX_SQL} ORDER BY keys.key LIMIT 30`;
+  SELECT * FROM readings, LATERAL (
+    SELECT * FROM place_search_keys
+    WHERE key >= reading_key AND key < ${PREFIX_END_SQL} ORDER BY key LIMIT 10
+  ) AS keys ORDER BY weight DESC LIMIT 300`;
 
 /** A score is in the unit of `weight`: 4 points equal a factor of ten in population. */
 function buildRankingSql(matchesSql: string): string {
   return `
+    WITH readings (reading_key, qualifier) AS (SELECT * FROM unnest($3::text[], $4::text[]))
     SELECT id, name, kind, region, country_code AS "countryCode", lat, lng, timezone
-    FROM json_to_recordset($3) AS reading (key text, qualifiers text[]),
-      LATERAL (${matchesSql}) AS match,
-      LATERAL (SELECT * FROM places WHERE id = match.place_id LIMIT 1) AS place
-    WHERE reading.qualifiers = '{}' OR NOT EXISTS (
-      SELECT FROM unnest(reading.qualifiers) AS word WHERE strpos(place.qualifiers, ' ' || word) = 0
+    FROM (${matchesSql}) AS match, LATERAL (SELECT * FROM places WHERE id = place_id LIMIT 1) AS place
+    WHERE qualifier = '' OR NOT EXISTS (
+      SELECT FROM string_to_table(qualifier, ' ') AS word WHERE strpos(qualifiers, ' ' || word) = 0
     )
     GROUP BY id, name, kind, region, country_code, lat, lng, timezone, population
     ORDER BY max(
-        match.weight
-        + CASE WHEN match.key = reading.key THEN 6 ELSE 0 END
-        - CASE WHEN reading.qualifiers = '{}' THEN 0
-            WHEN strpos(place.qualifiers, ' ' || array_to_string(reading.qualifiers, ' ') || ' ') > 0
-            THEN 7 ELSE 14 END
+        weight
+        + CASE WHEN key = reading_key THEN 6 WHEN is_alternate THEN -5 ELSE 0 END
+        - CASE WHEN qualifier = '' THEN 0
+            WHEN strpos(qualifiers, ' ' || qualifier || ' ') > 0 THEN 7 ELSE 14 END
       ) - coalesce(3 * log(10 + ${DISTANCE_KM_SQL}), 0) DESC,
       population DESC, id
     LIMIT ${MAX_RESULT_COUNT}`;
@@ -71,8 +74,13 @@ async function findPlaces(
   readings: Reading[],
   near?: Position,
 ): Promise<PlaceRow[]> {
-  const values = [near?.lat, near?.lng, JSON.stringify(readings)];
-  return (await db.query<PlaceRow>(buildRankingSql(matchesSql), values)).rows;
+  const { rows } = await db.query<PlaceRow>(buildRankingSql(matchesSql), [
+    near?.lat,
+    near?.lng,
+    readings.map((reading) => reading.key),
+    readings.map((reading) => reading.qualifier),
+  ]);
+  return rows;
 }
 
 async function findCourses(db: Queryable, words: string[], near?: Position): Promise<PlaceRow[]> {
@@ -101,7 +109,7 @@ function listReadings(words: string[]): Reading[] {
   return words
     .map((_, index) => ({
       key: words.slice(0, index + 1).join(''),
-      qualifiers: words.slice(index + 1),
+      qualifier: words.slice(index + 1).join(' '),
     }))
     .filter(({ key }) => key.length >= MIN_QUERY_LENGTH);
 }
@@ -110,9 +118,9 @@ function listTypoReadings(readings: Reading[]): Reading[] {
   return readings
     .filter(({ key }) => key.length >= TYPO_QUERY_LENGTH.min && key.length <= TYPO_QUERY_LENGTH.max)
     .filter(({ key }) => !/\d/.test(key))
-    .slice(-3)
-    .flatMap(({ key, qualifiers }) =>
-      listTypoVariants(key).map((variant) => ({ key: variant, qualifiers })),
+    .slice(-2)
+    .flatMap(({ key, qualifier }) =>
+      listTypoVariants(key).map((variant) => ({ key: variant, qualifier })),
     );
 }
 

@@ -9,12 +9,22 @@ import type { DraftPlace } from './towns.ts';
 /** A postal locality this close to a town of its name is that town. */
 const SAME_TOWN_RADIUS_KM = 20;
 
-/** Postal files sort an article last: "Palmer, El" is "El Palmer". */
-function restoreArticle(name: string): string {
-  return name.replace(
-    /^(.+?)(?:, | \()(El|La|Los|Las|Els|Les|Es|Sa|A|O|As|Os|Le|The)\)?$/,
-    '$2 $1',
-  );
+/** Postal files sort an article last and append remarks: "Algar, El (Partida)" is "El Algar". */
+function cleanPostalName(name: string): string {
+  return name
+    .replace(
+      /^(.+?)(?:, | \()(El|La|Los|Las|Els|Les|Es|Sa|Ses|A|O|As|Os|Le|L')(?:\)|$| (?=\())/i,
+      '$2 $1 ',
+    )
+    .replace(/^(L') /i, '$1')
+    .replace(/ \(.*/, '')
+    .replace(/ (De|Del|Do|Da|Y|I)(?= )/g, (word) => word.toLowerCase())
+    .trim();
+}
+
+function cleanPostalRow(row: PostalRow): PostalRow {
+  const divisionNames = row.divisionNames.map(cleanPostalName);
+  return { ...row, name: cleanPostalName(row.name), divisionNames };
 }
 
 /** Adds the postal codes to the towns in `places`, and a place for every other locality. */
@@ -28,14 +38,16 @@ export function addPostalLocalities(places: DraftPlace[], postalRows: PostalRow[
     towns.flatMap((town) => [town.name, ...town.alternateNames].map((name) => ({ name, town }))),
     ({ name }) => foldName(name),
   );
-  const rowsByLocality = groupBy(postalRows, ({ countryCode, divisionNames, name }) =>
-    foldName([countryCode, ...divisionNames, restoreArticle(name)].join(' ')),
+  const rowsByLocality = groupBy(
+    postalRows.map(cleanPostalRow),
+    ({ countryCode, divisionNames, name }) =>
+      foldName([countryCode, ...divisionNames, name].join(' ')),
   );
 
   const localities: DraftPlace[] = [];
   for (const [localityKey, rows] of rowsByLocality) {
     const [row] = rows;
-    const name = restoreArticle(row.name);
+    const { name } = row;
     const postalCodes = listDistinct(rows.map(({ postalCode }) => postalCode));
     const sameTown = townsByName
       .get(foldName(name))

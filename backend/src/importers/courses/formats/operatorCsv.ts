@@ -1,0 +1,150 @@
+import { getAllCountries } from 'countries-and-timezones';
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+import { bookingMethodSchema, type BookingMethod } from '../../../contract/course.ts';
+import { groupBy } from '../../collections.ts';
+import { parseCsvTable } from '../../csv.ts';
+import { ImportError } from '../../importError.ts';
+import { cleanText, foldName } from '../../text.ts';
+import { skipRow, type CourseFile, type ParsedRow, type SourceRow } from '../types.ts';
+import { convertCsvRows, COORDINATE_COLUMNS, parseDecimal, parsePosition } from './cells.ts';
+
+const COLUMNS = {
+  name: { isRequired: true },
+  ...COORDINATE_COLUMNS,
+  id: { aliases: ['courseId'] },
+  address: {},
+  municipality: { aliases: ['city', 'town'] },
+  province: { aliases: ['state'] },
+  countryCode: { aliases: ['country'] },
+  timezone: {},
+  phone: { aliases: ['telephone'] },
+  website: {},
+  email: {},
+  holes: {},
+  par: {},
+  type: {},
+  access: {},
+  facilities: {},
+  bookingUrl: {},
+  bookingMethods: {},
+};
+
+type Cells = Record<keyof typeof COLUMNS, string>;
+
+/** The accepted values of a column, each with its other spellings. */
+const TYPE_SPELLINGS = {
+  eighteen: ['18-hole'],
+  nine: ['9-hole'],
+  par3: [],
+  executive: [],
+  pitchPutt: ['pitch and putt'],
+};
+const ACCESS_SPELLINGS = { public: [], private: [], unknown: [] };
+const COUNTRY_CODES = new Map<string, string>(
+  Object.values(getAllCountries()).flatMap(({ id, name }) => [
+    [foldName(id), id],
+    [foldName(name), id],
+  ]),
+).set('xk', 'XK');
+/** What people type in place of an empty cell. */
+const NO_VALUE_PATTERN = /^(#?n\/a|null|[-–—])$/i;
+
+function parseChoice<Value extends string>(
+  column: string,
+  text: string,
+  spellings: Record<Value, string[]>,
+): Value | undefined {
+  if (text === '') return undefined;
+  const compact = (spelling: string): string => foldName(spelling).replaceAll(' ', '');
+  const values = Object.keys(spellings) as Value[];
+  const match = values.find((value) =>
+    [value, ...spellings[value]].some((spelling) => compact(spelling) === compact(text)),
+  );
+  if (match) return match;
+  throw new ImportError(`${column} "${text}" is not one of ${values.join(', ')}`);
+}
+
+function parseHoles(text: string): number | undefined {
+  const holes = parseDecimal(text);
+  if (text === '' || [9, 18, 27, 36].includes(holes ?? 0)) return holes;
+  throw new ImportError(`holes "${text}" is not one of 9, 18, 27, 36`);
+}
+
+function parsePar(text: string): number | undefined {
+  if (text === '') return undefined;
+  const par = parseDecimal(text) ?? NaN;
+  if (Number.isInteger(par) && par >= 18 && par <= 150) return par;
+  throw new ImportError(`par "${text}" is not a whole number from 18 to 150`);
+}
+
+function parseCountryCode(text: string): string | undefined {
+  const countryCode = COUNTRY_CODES.get(foldName(text));
+  if (text === '' || countryCode) return countryCode;
+  throw new ImportError(`countryCode "${text}" is not an ISO 3166 code such as ES`);
+}
+
+function parseTimezone(text: string): string {
+  if (text === '' || (text.includes('/') && IANAZone.isValidZone(text))) return text;
+  throw new ImportError(`timezone "${text}" is not an IANA name such as Europe/Madrid`);
+}
+
+function parseCourseId(text: string): string | undefined {
+  if (/^[\w-]{0,64}$/.test(text)) return text || undefined;
+  throw new ImportError(`id "${text}" must be at most 64 letters, digits, "-" or "_"`);
+}
+
+function parseBookingMethods({ bookingUrl, bookingMethods }: Cells): BookingMethod[] {
+  const methods: BookingMethod[] = bookingUrl ? [{ kind: 'online', value: bookingUrl }] : [];
+  try {
+    return [...methods, ...z.array(bookingMethodSchema).parse(JSON.parse(bookingMethods || '[]'))];
+  } catch {
+    throw new ImportError('bookingMethods is not a JSON array of {kind, value, note}');
+  }
+}
+
+function toFields(typedCells: Cells): Omit<SourceRow, 'location'> {
+  const cells = Object.fromEntries(
+    Object.entries(typedCells).map(([name, text]) => [name, text.replace(NO_VALUE_PATTERN, '')]),
+  ) as Cells;
+  const courseId = parseCourseId(cells.id);
+  return {
+    key: courseId,
+    courseId,
+    name: cells.name,
+    ...parsePosition(cells),
+    street: cells.address,
+    municipality: cells.municipality,
+    province: cells.province,
+    countryCode: parseCountryCode(cells.countryCode),
+    timezone: parseTimezone(cells.timezone),
+    phone: cells.phone,
+    website: cells.website,
+    email: cells.email,
+    holes: parseHoles(cells.holes),
+    par: parsePar(cells.par),
+    type: parseChoice('type', cells.type, TYPE_SPELLINGS),
+    access: parseChoice('access', cells.access, ACCESS_SPELLINGS),
+    facilities: cells.facilities.split(/[;,|]/).map(cleanText).filter(Boolean),
+    bookingMethods: parseBookingMethods(cells),
+  };
+}
+
+function rejectRepeatedIds(rows: ParsedRow[]): ParsedRow[] {
+  const rowsById = groupBy(rows, (row) => row.key ?? '');
+  return rows.map((row) => {
+    const [firstRow] = (row.key && rowsById.get(row.key)) || [row];
+    if (firstRow === row) return row;
+    return skipRow(row, 'invalid', `id "${row.key}" is already used on ${firstRow.location}`);
+  });
+}
+
+export function parseOperatorCsv(text: string): CourseFile {
+  const { rows, ignoredHeaders } = parseCsvTable(text, COLUMNS);
+  return {
+    format: 'CSV',
+    credit: null,
+    rows: rejectRepeatedIds(convertCsvRows(rows, toFields)),
+    warnings: ignoredHeaders.map((header) => `The column "${header}" is ignored.`),
+  };
+}

@@ -1,0 +1,70 @@
+import { getDistanceKm } from '../geometry.ts';
+import { foldCourseName, isLayoutWord, listDistinctiveWords } from './names.ts';
+import type { RecordFields } from './types.ts';
+
+/** A record, with the forms of its name that matching compares. */
+export interface Candidate {
+  source: string;
+  fields: RecordFields;
+  foldedName: string;
+  words: string[];
+}
+
+/** No two records further apart than this are one course. */
+export const MAX_MATCH_DISTANCE_KM = 5;
+const SIMILAR_NAME_DISTANCE_KM = 2;
+const SAME_SITE_DISTANCE_KM = 0.5;
+
+export function createCandidate(source: string, fields: RecordFields): Candidate {
+  // A final "s" is dropped because sources disagree on plurals and possessives.
+  const words = listDistinctiveWords(fields.name).map((word) => word.replace(/(?<=.{3})s$/, ''));
+  return { source, fields, foldedName: foldCourseName(fields.name), words };
+}
+
+function getHost({ website }: RecordFields): string | undefined {
+  return website ? new URL(website).hostname.replace(/^www\./, '') : undefined;
+}
+
+function getPhone({ bookingMethods }: RecordFields): string | undefined {
+  return bookingMethods.find(({ kind }) => kind === 'phone')?.value;
+}
+
+/** Positive when the records share a contact, negative when they suggest two operators. */
+function compareOperators(a: RecordFields, b: RecordFields): number {
+  const pairs = [getHost, getPhone]
+    .map((getContact) => [getContact(a), getContact(b)])
+    .filter((pair) => pair.every(Boolean));
+  if (pairs.some(([first, second]) => first === second)) return 1;
+  const accesses = [a.access, b.access];
+  return pairs.length > 0 || (accesses.includes('public') && accesses.includes('private')) ? -1 : 0;
+}
+
+function hasSameWords(a: Candidate, b: Candidate): boolean {
+  const isSpacedDifferently = a.words.join('') === b.words.join('');
+  return isSpacedDifferently || `${a.words.toSorted()}` === `${b.words.toSorted()}`;
+}
+
+/** True for "Zuasti" in "Señorío de Zuasti", and false for "Oak" in "Oak North". */
+function isShortFormOf(short: Candidate, long: Candidate): boolean {
+  const extraWords = long.words.filter((word) => !short.words.includes(word));
+  const isContained = short.words.every((word) => long.words.includes(word));
+  return short.words.length > 0 && isContained && !extraWords.some(isLayoutWord);
+}
+
+/** How surely two records are one course: 0 for not at all, up to 3 for an identical name. */
+export function scoreMatch(a: Candidate, b: Candidate): number {
+  const distanceKm = getDistanceKm(a.fields, b.fields);
+  const isSameSite = distanceKm <= SAME_SITE_DISTANCE_KM;
+
+  if (hasSameWords(a, b)) {
+    const operatorMatch = compareOperators(a.fields, b.fields);
+    const isNear = distanceKm <= SIMILAR_NAME_DISTANCE_KM;
+    const isInRange = distanceKm <= MAX_MATCH_DISTANCE_KM;
+    if (a.foldedName === b.foldedName) return isNear || (isInRange && operatorMatch >= 0) ? 3 : 0;
+    // A town's "Oak Country Club" and "Oak Golf Course" can be neighbours.
+    return isSameSite || (isNear && operatorMatch >= 0) ? 2 : 0;
+  }
+  // Within one source, a longer name is usually another course of the resort.
+  if (a.source === b.source || !isSameSite) return 0;
+  return isShortFormOf(a, b) || isShortFormOf(b, a) ? 1 : 0;
+}

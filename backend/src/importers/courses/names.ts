@@ -1,0 +1,48 @@
+import { foldName } from '../text.ts';
+
+/** Words that say "golf course" or join other words, in the languages of the main golf markets. */
+const GENERIC_WORD_PATTERN = new RegExp(
+  `^(?:${[
+    'golfe?|golfs|golfa|golfow[ye]|golfovy|гольф|gc|gk|cc|club|clube|klubb?|kluba?|клуб|circolo',
+    'golf(?:club|klubb?|klubi|klubben|platz|anlage|park|baan|bana|bane|resort|course)',
+    'courses?|links|country|resort|campo?|parcours|platz|pole|поле|clubhouse|hotel|spa',
+    'municipal|public|real|the|of|at|and|de|del|da|do|des|du|di|d|la|las|el|los|le|les|l|und|et',
+  ].join('|')})$`,
+);
+
+/** Words that tell the courses of one club apart. */
+const LAYOUT_WORD_PATTERN = new RegExp(
+  `^(?:${[
+    '\\d+|i{1,3}|iv|[a-d]|pitchputt|par3|executive|short|academy|old|new|championship|nine',
+    'north|south|east|west|norte|sur|este|oeste|nord|sud|est|ost|ouest|upper|lower',
+    'red|blue|white|green|gold|yellow|black|silver',
+  ].join('|')})$`,
+);
+
+/** Words that describe any course: a name made of them alone identifies none. */
+const DESCRIPTIVE_WORD_PATTERN =
+  /^(\d+|pitchputt|par3|holes?|loch|trous|hoyos|buche|short|wee|academy|beginners|compact|private|kurzplatz|meisterschaftsplatz|offentlicher?|banen?|korthal\w+)$/;
+
+/** Folds a course name, and gives "pitch & putt" and "par 3" one word each. */
+export function foldCourseName(name: string): string {
+  return foldName(name.replace(/\be\. ?V\b\.?/, '').replace(/\bP ?& ?P\b/, 'pitch putt'))
+    .replace(/\b(?:pitch|chip) ?(?:and |n |und |en |y |et )?putt?\b/g, 'pitchputt')
+    .replace(/\bpar ?(?:3|three)\b/g, 'par3')
+    .replace(/ s\b/g, 's')
+    .replace(/\bsaint\b/g, 'st');
+}
+
+/** The words that identify a course, in their order. */
+export function listDistinctiveWords(name: string): string[] {
+  const words = foldCourseName(name).split(' ');
+  return [...new Set(words.filter((word) => word && !GENERIC_WORD_PATTERN.test(word)))];
+}
+
+export function isLayoutWord(word: string): boolean {
+  return LAYOUT_WORD_PATTERN.test(word);
+}
+
+/** True for "Campo de Golf", "18 Loch" or "Par 3 Course". */
+export function isDescriptiveName(name: string): boolean {
+  return listDistinctiveWords(name).every((word) => DESCRIPTIVE_WORD_PATTERN.test(word));
+}

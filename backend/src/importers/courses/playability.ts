@@ -1,0 +1,84 @@
+import { findLayoutInText } from './layout.ts';
+import { foldCourseName, isDescriptiveName } from './names.ts';
+import type { SkipReason, SourceRow } from './types.ts';
+
+// The patterns match names after foldCourseName: lower case, without accents or punctuation.
+function joinPatterns(...patterns: RegExp[]): RegExp {
+  return new RegExp(patterns.map((pattern) => pattern.source).join('|'), 'u');
+}
+
+const OTHER_GAME_PATTERN = joinPatterns(
+  /\b(mini|miniature|midget|crazy|adventure|abenteuer|aventyrs|dschungel|bahnen|ban) ?golf/,
+  /\b(foot|football|fussball|fo[dt]?bal+|fotbolls?|voet|fut|soccer|dis[ck]|frisbee) ?golf/,
+  /\b(swin|bauern|boeren|supa|multi|top|indoor|virtual) ?golf|\b(swing|cross)golf/,
+  /\b(soccerpark|snag|bigshots|simulators?|putt putt|mini cour[cs]e|golf su pista|golf indoor)\b/,
+  /(мини|міні) ?гольф|ミニ|ハ ?ークコ ?ルフ/,
+);
+const PRACTICE_PATTERN = joinPatterns(
+  /\bdriving ?range|(practice|mega|ultimate) ?range|^the range\b/,
+  /\b(putting|chipping|pitching)\b|ubungs|kurzspielbereich|oefen|cvicn|strzelnica/,
+  /\b(practicas?|pratica|praticas)\b|^(le |nouveau |golf )?practice\b|\bpractice (area|tee|ground)/,
+  /練習場|练习场/,
+);
+/** Many such facilities do have a course, so these words need other evidence. */
+const POSSIBLE_PRACTICE_PATTERN = joinPatterns(
+  /\bgolf(ing)? range\b|\bpractice\b|\b(learning|training|development|performance)\b/,
+  /a[ck]ad[ae]m(y|ie|ia|i)\b|\bgolf ?(school|schule|educatif|eskola)|\b(escuela|ecole|scuola|skola)\b/,
+);
+const CLOSED_PATTERN = joinPatterns(
+  /\b(closed|defunct|disused|abandoned|former|proposed|under construction)\b/,
+  /\b(geschlossen|ehemalig\w*|stillgelegt|gesloten|nedlagt|nedlagd|clausurado|abandonado)\b/,
+  /^(ex|ancien|antiguo|antigo) (campo|golf)/,
+);
+/** These are also ordinary words or place names, so they count only as a remark in brackets. */
+const CLOSED_REMARK_PATTERN = /[([]\s*(cerrado|ferm[ée]|chiuso|encerrado)( \S+)?\s*[)\]]/i;
+const COURSE_PART_PATTERN =
+  /\b(hole|loch|bahn|trou|hoyo|buca) \d+$|^tee ?(box|\d+)$|^(green|fairway) ?\d*$/;
+const COURSE_WORD_PATTERN = /\b(course|pitchputt|par3|links|country)\b|[ck]lub|клуб|\bcampo\b/;
+
+const MIN_HOLE_COUNT = 6;
+const MIN_COURSE_HECTARES = 1;
+/** A driving range fits in a smaller bounding box than this. */
+const MAX_PRACTICE_HECTARES = 12;
+
+function findReasonInWords(words: string): SkipReason | undefined {
+  if (OTHER_GAME_PATTERN.test(words)) return 'not golf';
+  return PRACTICE_PATTERN.test(words) ? 'practice facility' : undefined;
+}
+
+/** True for "Oak Golf Club & Driving Range": one of the things that the name lists is a course. */
+function listsCourse(name: string): boolean {
+  const parts = foldCourseName(name.replace(/[&+/]/g, ' and ')).split(/ (?:and|und|et|y) /);
+  return parts.some(
+    (part) =>
+      (part.includes('golf') || COURSE_WORD_PATTERN.test(part)) &&
+      !findReasonInWords(part) &&
+      !POSSIBLE_PRACTICE_PATTERN.test(part),
+  );
+}
+
+function isPracticeOnly(row: SourceRow, words: string): boolean {
+  if (!POSSIBLE_PRACTICE_PATTERN.test(words) || listsCourse(row.name)) return false;
+  if (row.holes || /\b(course|pitchputt|par3)\b/.test(words)) return false;
+  if (row.areaHectares) return row.areaHectares < MAX_PRACTICE_HECTARES;
+  return !row.par || /\brange\b/.test(words);
+}
+
+/** A club that is mapped by its clubhouse alone is small too, and its name shows it. */
+function isTooSmall(row: SourceRow, words: string): boolean {
+  if ((row.areaHectares ?? Infinity) >= MIN_COURSE_HECTARES) return false;
+  return isDescriptiveName(row.name) || !COURSE_WORD_PATTERN.test(words.replace('clubhouse', ''));
+}
+
+/** Why a row is not a playable golf course, if it is not. */
+export function findUnplayableReason(row: SourceRow): SkipReason | undefined {
+  const words = foldCourseName(row.name);
+  if (words === '') return 'unnamed';
+  if (CLOSED_PATTERN.test(words) || CLOSED_REMARK_PATTERN.test(row.name)) return 'closed';
+  const reason = findReasonInWords(words);
+  if (reason && !listsCourse(row.name)) return reason;
+  if (COURSE_PART_PATTERN.test(words)) return 'part of a course';
+  const holes = row.holes ?? findLayoutInText(row.name).holes ?? Infinity;
+  if (holes < MIN_HOLE_COUNT || isPracticeOnly(row, words)) return 'practice facility';
+  return isTooSmall(row, words) ? 'too small' : undefined;
+}
