@@ -45,7 +45,9 @@ export async function buildEngine(pbfPath: string, outputDirectory: string): Pro
   const config = await runValhallaTool(
     'build_config',
     `--mjolnir-tile-dir=${tileDirectory}`,
-    `--mjolnir-tile-extract=${path.join(tileDirectory, 'tiles.tar')}`,
+    '--mjolnir-tile-extract=',
+    '--mjolnir-traffic-extract=',
+    '--logging-type=',
     `--mjolnir-admin=${path.join(tileDirectory, 'admins.sqlite')}`,
     '--thor-source-to-target-algorithm=timedistancematrix',
   );

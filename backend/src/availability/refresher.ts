@@ -51,7 +51,8 @@ export class Refresher {
   }
 
   /** Starts or joins the refresh, ahead of the prefetches. */
-  refresh(target: RefreshTarget): RefreshResult {
+  async refresh(target: RefreshTarget): RefreshResult {
+    if (this.isClosed) throw new ProviderError('unavailable', 'The server is shutting down.');
     const key = getKey(target.integration.courseId, target.date);
     const refresh = this.join(key);
     if (!refresh) return this.start(key, target, 'awaited');

@@ -6,6 +6,9 @@ import type { Route } from '../contract/route.ts';
 /** Too far apart, unconnected regions, no road nearby, no path. Each fails a whole matrix. */
 const UNROUTABLE_ERROR_CODES = [154, 170, 171, 442];
 
+/** Valhalla has no tile for the North Pole, and fails the whole request for a point there. */
+const MAX_LATITUDE = 89.99;
+
 const errorReplySchema = z.object({ error_code: z.number() });
 const locateReplySchema = z.array(z.object({ edges: z.array(z.unknown()).nullish() }));
 const matrixCellSchema = z.object({
@@ -26,7 +29,12 @@ export class ValhallaError extends Error {
 
 /** By default Valhalla snaps a point to any road within 35 km and reports a wrong distance. */
 function toLocation({ lat, lng }: Position): object {
-  return { lat, lon: lng, search_cutoff: 1500, search_filter: { min_road_class: 'residential' } };
+  return {
+    lat: Math.min(lat, MAX_LATITUDE),
+    lon: lng,
+    search_cutoff: 1500,
+    search_filter: { min_road_class: 'residential' },
+  };
 }
 
 /** The two Valhalla actions that one route lookup uses, under one abort signal. */

@@ -47,6 +47,12 @@ describe.skipIf(!REAL_DATA_DIRECTORY)("the real Valhalla engine on Andorra's roa
     expect(await getRoutes(FONT_ROMEU, [VALL_D_ORDINO])).toEqual([null]);
   });
 
+  it('keeps a route exact beside a destination at the North Pole', async () => {
+    const routes = await getRoutes(ANDORRA_LA_VELLA, ['90,0', VALL_D_ORDINO]);
+
+    expect(routes).toMatchObject([null, { meters: expect.closeTo(11_100, -2) }]);
+  });
+
   it('keeps a route exact among 100 destinations on and off the graph', async () => {
     const grid = Array.from(
       { length: 99 },
