@@ -36,6 +36,8 @@ CREATE TABLE places (
   population integer NOT NULL,
   -- Set only for a town that can be a course's municipality: the province that the course gets.
   course_province text,
+  -- The GeoNames code of the first-level division, such as AZ.
+  region_code text NOT NULL,
   -- The normalised words that may follow the name in a query, with a space at both ends.
   qualifiers text COLLATE "C" NOT NULL,
   -- A hash of the imported values, by which a re-import skips unchanged places.

@@ -8,6 +8,7 @@ export interface ImportedPlace extends Omit<Place, 'country' | 'kind'> {
   population: number;
   /** See `course_province` in the places migration. */
   courseProvince: string | null;
+  regionCode: string;
   /** Names and codes of the enclosing regions and the country. */
   areaNames: string;
   /** Spellings that rank like the name itself. */
@@ -26,7 +27,7 @@ export interface PlaceCounts {
 /** A town from which a course can take its municipality and province. */
 export interface Town extends Pick<Place, 'name' | 'countryCode' | 'lat' | 'lng' | 'timezone'> {
   province: string;
-  population: number;
+  regionCode: string;
 }
 
 const LATER_WORD_PENALTY = 4;
@@ -36,12 +37,12 @@ const ALTERNATE_NAME_PENALTY_SQL = 'CASE WHEN population >= 100000 THEN 5 ELSE 7
 // The keys are inserted in index order, which is faster and keeps a prefix's rows together.
 const INSERT_STAGED_PLACES_SQL = `
   INSERT INTO places (id, name, kind, region, country_code, lat, lng, timezone, population,
-    course_province, qualifiers, checksum)
+    course_province, region_code, qualifiers, checksum)
   WITH areas AS MATERIALIZED (
     SELECT "areaNames", normalize_search_text("areaNames") AS words FROM staged_places GROUP BY 1
   )
   SELECT id, name, kind, region, "countryCode", lat, lng, timezone, population, "courseProvince",
-    ' ' || normalized_name || ' ' || areas.words || ' ', checksum
+    "regionCode", ' ' || normalized_name || ' ' || areas.words || ' ', checksum
   FROM staged_places JOIN areas USING ("areaNames");
 
   INSERT INTO place_search_keys (key, weight, is_alternate, place_id)
@@ -65,7 +66,7 @@ const INSERT_STAGED_PLACES_SQL = `
 async function insertPlaces(db: Queryable, places: ImportedPlace[]): Promise<void> {
   const columns = `id text COLLATE "C", name text, kind text, region text, "countryCode" text,
     lat float8, lng float8, timezone text, population integer, "courseProvince" text,
-    "areaNames" text, spellings text[], "alternateNames" text[], checksum text`;
+    "regionCode" text, "areaNames" text, spellings text[], "alternateNames" text[], checksum text`;
   await db.query(
     `SET LOCAL work_mem = '128MB'; SET LOCAL jit = off;
      CREATE TEMPORARY TABLE staged_places (${columns}, normalized_name text) ON COMMIT DROP`,
@@ -110,8 +111,8 @@ export async function replacePlaces(db: Queryable, places: ImportedPlace[]): Pro
 /** Every town of the gazetteer, the most populous first. */
 export async function listTowns(db: Queryable): Promise<Town[]> {
   const { rows } = await db.query<Town>(
-    `SELECT name, country_code AS "countryCode", lat, lng, timezone, population,
-       course_province AS province
+    `SELECT name, country_code AS "countryCode", lat, lng, timezone,
+       course_province AS province, region_code AS "regionCode"
      FROM places WHERE course_province IS NOT NULL ORDER BY population DESC, id`,
   );
   return rows;

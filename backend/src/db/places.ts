@@ -60,7 +60,8 @@ function buildRankingSql(matchesSql: string): string {
     GROUP BY id, name, kind, region, country_code, lat, lng, timezone, population
     ORDER BY max(
         weight
-        + CASE WHEN key = reading_key THEN 6 WHEN is_alternate THEN -5 ELSE 0 END
+        + CASE WHEN is_alternate THEN CASE WHEN key = reading_key THEN 5 ELSE -5 END
+            WHEN key = reading_key THEN 6 ELSE 0 END
         - CASE WHEN qualifier = '' THEN 0
             WHEN strpos(qualifiers, ' ' || qualifier || ' ') > 0 THEN 7 ELSE 14 END
       ) - coalesce(3 * log(10 + ${DISTANCE_KM_SQL}), 0) DESC,

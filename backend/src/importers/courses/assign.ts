@@ -2,7 +2,14 @@ import { hash } from 'node:crypto';
 import { groupBy } from '../collections.ts';
 import { createSpatialIndex, getDistanceKm } from '../geometry.ts';
 import type { ImportedRecord } from './changes.ts';
-import { createCandidate, MAX_MATCH_DISTANCE_KM, scoreMatch, type Candidate } from './matching.ts';
+import {
+  createCandidate,
+  MAX_MATCH_DISTANCE_KM,
+  MAX_NEIGHBOR_COUNT,
+  SAME_POSITION_KM,
+  scoreMatch,
+  type Candidate,
+} from './matching.ts';
 import { compareRecords } from './merge.ts';
 import { skipRow, type IncomingRecord, type SkippedRow } from './types.ts';
 
@@ -13,9 +20,6 @@ interface Node extends Candidate {
   /** The id that the operator's row states. */
   statedId?: string;
 }
-
-const MAX_NEIGHBOR_COUNT = 100;
-const SAME_POSITION_KM = 0.02;
 
 function generateCourseId(source: string, key: string): string {
   return `c-${hash('sha256', `${source}\n${key}`).slice(0, 14)}`;

@@ -28,16 +28,12 @@ export function normalizeWebsite(text: string): string | undefined {
 
 function normalizePhones(text: string, countryCode: string): BookingMethod[] {
   const defaultCountry = isSupportedCountry(countryCode) ? countryCode : undefined;
-  return findPhoneNumbersInText(text, { defaultCountry }).map(({ number }) => {
-    const { ext } = number;
-    // A dialler would dial the extension as part of the number.
-    number.ext = undefined;
-    return {
-      kind: 'phone',
-      value: number.formatInternational(),
-      ...(ext && { note: `Ext. ${ext}` }),
-    };
-  });
+  return findPhoneNumbersInText(text, { defaultCountry }).map(({ number }) => ({
+    kind: 'phone',
+    value: number.format('INTERNATIONAL', {
+      formatExtension: (mainNumber, extension) => `${mainNumber} ext. ${extension}`,
+    }),
+  }));
 }
 
 function normalizeMethod({ kind, value }: BookingMethod, countryCode: string): BookingMethod[] {

@@ -50,11 +50,12 @@ export function createLocator(towns: Town[]): Locate {
     );
     const town =
       statedTown ?? (zoneTown?.countryCode === countryCode ? zoneTown : domesticTowns[0]);
+    const regionTown = domesticTowns.find(({ regionCode }) => regionCode === row.regionCode);
     return {
       countryCode,
       timezone: row.timezone || timezone,
       derivedMunicipality: town?.name ?? '',
-      derivedProvince: town?.province ?? '',
+      derivedProvince: (regionTown ?? town)?.province ?? '',
     };
   };
 }

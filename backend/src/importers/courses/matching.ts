@@ -1,5 +1,5 @@
 import { getDistanceKm } from '../geometry.ts';
-import { foldCourseName, isLayoutWord, listDistinctiveWords } from './names.ts';
+import { foldCourseName, isShortFormOf, listDistinctiveWords } from './names.ts';
 import type { RecordFields } from './types.ts';
 
 /** A record, with the forms of its name that matching compares. */
@@ -14,6 +14,9 @@ export interface Candidate {
 export const MAX_MATCH_DISTANCE_KM = 5;
 const SIMILAR_NAME_DISTANCE_KM = 2;
 const SAME_SITE_DISTANCE_KM = 0.5;
+export const SAME_POSITION_KM = 0.02;
+/** Bounds the comparisons of one row, so that many rows at one position stay linear. */
+export const MAX_NEIGHBOR_COUNT = 100;
 
 export function createCandidate(source: string, fields: RecordFields): Candidate {
   // A final "s" is dropped because sources disagree on plurals and possessives.
@@ -44,13 +47,6 @@ function hasSameWords(a: Candidate, b: Candidate): boolean {
   return isSpacedDifferently || `${a.words.toSorted()}` === `${b.words.toSorted()}`;
 }
 
-/** True for "Zuasti" in "Señorío de Zuasti", and false for "Oak" in "Oak North". */
-function isShortFormOf(short: Candidate, long: Candidate): boolean {
-  const extraWords = long.words.filter((word) => !short.words.includes(word));
-  const isContained = short.words.every((word) => long.words.includes(word));
-  return short.words.length > 0 && isContained && !extraWords.some(isLayoutWord);
-}
-
 /** How surely two records are one course: 0 for not at all, up to 3 for an identical name. */
 export function scoreMatch(a: Candidate, b: Candidate): number {
   const distanceKm = getDistanceKm(a.fields, b.fields);
@@ -62,9 +58,11 @@ export function scoreMatch(a: Candidate, b: Candidate): number {
     const isInRange = distanceKm <= MAX_MATCH_DISTANCE_KM;
     if (a.foldedName === b.foldedName) return isNear || (isInRange && operatorMatch >= 0) ? 3 : 0;
     // A town's "Oak Country Club" and "Oak Golf Course" can be neighbours.
-    return isSameSite || (isNear && operatorMatch >= 0) ? 2 : 0;
+    const isSameKind = a.foldedName.includes('country') === b.foldedName.includes('country');
+    const isSameOperator = operatorMatch > 0 || (operatorMatch === 0 && isSameKind);
+    return isSameSite || (isNear && isSameOperator) ? 2 : 0;
   }
   // Within one source, a longer name is usually another course of the resort.
   if (a.source === b.source || !isSameSite) return 0;
-  return isShortFormOf(a, b) || isShortFormOf(b, a) ? 1 : 0;
+  return isShortFormOf(a.words, b.words) || isShortFormOf(b.words, a.words) ? 1 : 0;
 }

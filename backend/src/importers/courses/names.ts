@@ -35,14 +35,22 @@ export function foldCourseName(name: string): string {
 /** The words that identify a course, in their order. */
 export function listDistinctiveWords(name: string): string[] {
   const words = foldCourseName(name).split(' ');
-  return [...new Set(words.filter((word) => word && !GENERIC_WORD_PATTERN.test(word)))];
+  return words.filter((word) => word && !GENERIC_WORD_PATTERN.test(word));
 }
 
 export function isLayoutWord(word: string): boolean {
   return LAYOUT_WORD_PATTERN.test(word);
 }
 
-/** True for "Campo de Golf", "18 Loch" or "Par 3 Course". */
+/** True for "Zuasti" and "Señorío de Zuasti", and false for "Oak" and "Oak North". */
+export function isShortFormOf(shortWords: string[], longWords: string[]): boolean {
+  const extraWords = longWords.filter((word) => !shortWords.includes(word));
+  const isContained = shortWords.length > 0 && shortWords.every((word) => longWords.includes(word));
+  return isContained && extraWords.length > 0 && !extraWords.some(isLayoutWord);
+}
+
+/** True for "Campo de Golf", "18 Loch" or "Par 3 Course", and false for "The Country Club". */
 export function isDescriptiveName(name: string): boolean {
-  return listDistinctiveWords(name).every((word) => DESCRIPTIVE_WORD_PATTERN.test(word));
+  const words = listDistinctiveWords(name);
+  return !/^the .*club$/i.test(name) && words.every((word) => DESCRIPTIVE_WORD_PATTERN.test(word));
 }

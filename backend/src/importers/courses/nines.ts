@@ -16,8 +16,15 @@ const MAX_LAYOUT_COUNT = 50;
 const NAME_PATTERNS = [
   /^(?<club>.+?),? (?:- )?(?<layout>(?:front|back) (?:9|nine)|(?:trous|holes) \d+ ?(?:à|to|-) ?\d+)$/i,
   /^(?<layout>(?:(?!golf|club).)+?) at (?<club>.+)$/i,
+  /^(?<layout>.+?) golf course at (?<club>.*club.*)$/i,
   /^(?<club>.+ (?:club|golf course|golf links|resort)) (?:- )?(?!of |at |and |& |de )(?<layout>.+)$/i,
+  /^(?<club>.+ \S+) (?<layout>\S+ nine)(?: course)?$/i,
 ];
+
+/** True for the name of one course of a club, such as "Lakes at Oak Club" or "Oak Club Lakes". */
+export function namesClubLayout(name: string): boolean {
+  return NAME_PATTERNS.some((pattern) => pattern.test(name));
+}
 
 function splitName(row: SourceRow): ClubLayout[] {
   const groups = NAME_PATTERNS.map((pattern) => pattern.exec(row.name)?.groups).find(Boolean);
@@ -42,7 +49,10 @@ function namesTwoNines({ words }: ClubLayout): boolean {
 
 /** In "Heron Eagle" and "Osprey Heron", the nine that starts one round ends the other. */
 function isRotation(first: ClubLayout, second: ClubLayout): boolean {
-  const [a, b] = [listLoopWords(first), listLoopWords(second)];
+  const [firstWords, secondWords] = [listLoopWords(first), listLoopWords(second)];
+  // Both names may start with the site: "Fairfax Red White" and "Fairfax White Blue".
+  const siteLength = firstWords.findIndex((word, index) => word !== secondWords[index]);
+  const [a, b] = [firstWords.slice(siteLength), secondWords.slice(siteLength)];
   return [1, 2, 3].some(
     (count) =>
       a.length > count && b.length > count && `${a.slice(0, count)}` === `${b.slice(-count)}`,

@@ -8,15 +8,17 @@ function joinPatterns(...patterns: RegExp[]): RegExp {
 }
 
 const OTHER_GAME_PATTERN = joinPatterns(
-  /\b(mini|miniature|midget|crazy|adventure|abenteuer|aventyrs|dschungel|bahnen|ban) ?golf/,
-  /\b(foot|football|fussball|fo[dt]?bal+|fotbolls?|voet|fut|soccer|dis[ck]|frisbee) ?golf/,
-  /\b(swin|bauern|boeren|supa|multi|top|indoor|virtual) ?golf|\b(swing|cross)golf/,
+  /\b(mini|miniature|midget|crazy|adventure|abenteuer|aventyrs|dschungel|bahnen) ?golf/,
+  /\b(football|fussball|fo[dt]?bal+|fotbolls?|voet|fut|soccer|dis[ck]|frisbee) ?golf/,
+  /\b(swin|bauern|boeren|supa|multi|indoor|virtual) ?golf|\b(swing|cross|foot|top|ban)golf/,
+  // As separate words these also occur in the names of clubs, as in "Hill Top Golf Course".
+  /^(foot|top) golf|\bfoot golf\b(?! (club|course|links))/,
   /\b(soccerpark|snag|bigshots|simulators?|putt putt|mini cour[cs]e|golf su pista|golf indoor)\b/,
   /(мини|міні) ?гольф|ミニ|ハ ?ークコ ?ルフ/,
 );
 const PRACTICE_PATTERN = joinPatterns(
   /\bdriving ?range|(practice|mega|ultimate) ?range|^the range\b/,
-  /\b(putting|chipping|pitching)\b|ubungs|kurzspielbereich|oefen|cvicn|strzelnica/,
+  /\b(putting|pitching|chipping (green|area))\b|ubungs|kurzspielbereich|oefen|cvicn|strzelnica/,
   /\b(practicas?|pratica|praticas)\b|^(le |nouveau |golf )?practice\b|\bpractice (area|tee|ground)/,
   /練習場|练习场/,
 );

@@ -1,7 +1,9 @@
-import { createSpatialIndex } from '../geometry.ts';
+import { createSpatialIndex, type FindNearby } from '../geometry.ts';
 import { cleanText } from '../text.ts';
-import { isDescriptiveName } from './names.ts';
-import { combineNines } from './nines.ts';
+import { deriveLayout } from './layout.ts';
+import { MAX_NEIGHBOR_COUNT, SAME_POSITION_KM } from './matching.ts';
+import { isDescriptiveName, isShortFormOf, listDistinctiveWords } from './names.ts';
+import { combineNines, namesClubLayout } from './nines.ts';
 import { findUnplayableReason } from './playability.ts';
 import { isSkipped, skipRow, type ParsedRow, type SkippedRow, type SourceRow } from './types.ts';
 
@@ -25,16 +27,29 @@ function screenRow(parsedRow: SourceRow, isOperatorData: boolean): ParsedRow {
   return reason && !isConfirmed ? skipRow(row, reason, row.name) : row;
 }
 
-/** "18 Loch" beside a named club is that club's ground, not another course. */
-function skipAnonymousParts(rows: SourceRow[]): ParsedRow[] {
-  const namedRows = new Set(rows.filter((row) => !isDescriptiveName(row.name)));
-  const findNamedRows = createSpatialIndex([...namedRows], (row) => row);
-  return rows.map((row) =>
-    !namedRows.has(row) &&
-    findNamedRows(row, { radiusKm: SAME_SITE_RADIUS_KM, limit: 1 }).length > 0
-      ? skipRow(row, 'part of a course', row.name)
-      : row,
+/** "18 Loch" beside a named club is that club's ground. A pitch & putt is a course of its own. */
+function isAnonymousPart(row: SourceRow, findNearby: FindNearby<SourceRow>): boolean {
+  if (!isDescriptiveName(row.name) || deriveLayout(row).type === 'pitchPutt') return false;
+  const neighbors = findNearby(row, { radiusKm: SAME_SITE_RADIUS_KM, limit: MAX_NEIGHBOR_COUNT });
+  return neighbors.some(({ name }) => !isDescriptiveName(name));
+}
+
+/** A geocoder put "River Club" on "Charles River Club", with the par and access of a namesake. */
+function isMisplacedNamesake(row: SourceRow, findNearby: FindNearby<SourceRow>): boolean {
+  return findNearby(row, { radiusKm: SAME_POSITION_KM, limit: MAX_NEIGHBOR_COUNT }).some(
+    ({ name }) =>
+      name !== row.name &&
+      !namesClubLayout(name) &&
+      isShortFormOf(listDistinctiveWords(row.name), listDistinctiveWords(name)),
   );
+}
+
+function skipRedundantRows(rows: SourceRow[]): ParsedRow[] {
+  const findNearby = createSpatialIndex(rows, (row) => row);
+  return rows.map((row) => {
+    if (isAnonymousPart(row, findNearby)) return skipRow(row, 'part of a course', row.name);
+    return isMisplacedNamesake(row, findNearby) ? skipRow(row, 'duplicate', row.name) : row;
+  });
 }
 
 /** Separates the playable courses from the other rows. */
@@ -48,7 +63,7 @@ export function selectRows(
     isSkipped(row) ? row : screenRow(row, isOperatorData),
   );
   const playableRows = listKept(screenedRows);
-  const finalRows = isOperatorData ? playableRows : skipAnonymousParts(combineNines(playableRows));
+  const finalRows = isOperatorData ? playableRows : skipRedundantRows(combineNines(playableRows));
   return {
     rows: listKept(finalRows),
     skippedRows: [...screenedRows, ...finalRows].filter(isSkipped),

@@ -9,7 +9,8 @@ export type SkipReason =
   | 'not golf'
   | 'practice facility'
   | 'part of a course'
-  | 'too small';
+  | 'too small'
+  | 'duplicate';
 
 export interface RowOrigin {
   /** Where the operator finds the row: "line 12" or "feature 3". */
@@ -35,6 +36,8 @@ export interface SourceRow extends RowOrigin, Position {
   houseNumber?: string;
   municipality?: string;
   province?: string;
+  /** A hint only: it is used when a nearby town has this first-level code, such as "MO". */
+  regionCode?: string;
   countryCode?: string;
   timezone?: string;
   phone?: string;

@@ -4,12 +4,12 @@ const DIVISION_WORDS =
   'prov[ií]nc(?:e|ia|ie)|citt[aà] metropolitana|metropolitan city|d[eé]parte?ment|departamento|' +
   'munic[ií]pio|municipality|municipiul|comuna|commune|gemeente|partido|distrito|arrondissement|' +
   'regierungsbezirk|politischer bezirk|bezirk|landkreis|okres|obshtina|amphoe|kabupaten|kanton|' +
-  'canton|(?:royal |metropolitan |city and )?borough(?= of)|(?:state|county|city)(?= of)';
+  'canton|(?:royal |metropolitan |city and )?borough(?= of)|(?:state|city and county|county|city)(?= of)';
 const DIVISION_PREFIX_PATTERN = new RegExp(
   `^(?:${DIVISION_WORDS})(?: autonoma)? (?:(?:of|de|del|di|da|do|du|des|della) |d['’]|dell['’])?(?=\\p{Lu}|la )`,
   'iu',
 );
-const DIVISION_SUFFIX_PATTERN = / (?:province|department|kommune?|municipality|İlçesi)$/iu;
+const DIVISION_SUFFIX_PATTERN = / (?:province|department|kommune?|municipality|council|İlçesi)$/iu;
 
 /** Names in common use that CLDR lacks. */
 const COUNTRY_ALIASES: Record<string, string> = {
@@ -60,8 +60,7 @@ export function getCountryNames(countryCode: string): string {
 }
 
 /** The postal abbreviation where GeoNames uses it as the code ("AZ"), else initials ("NSW"). */
-export function getRegionAbbreviation(admin1Code: string, name: string): string {
-  const code = admin1Code.slice(3);
+export function getRegionAbbreviation(code: string, name: string): string {
   if (/^[A-Z]+$/.test(code)) return code;
   const initials = name.match(/\p{Lu}/gu) ?? [];
   return initials.length > 1 ? initials.join('') : '';

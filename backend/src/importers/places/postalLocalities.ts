@@ -70,6 +70,7 @@ export function addPostalLocalities(places: DraftPlace[], postalRows: PostalRow[
       timezone,
       population: 0,
       courseProvince: null,
+      regionCode: '',
       areaNames: [...row.divisionNames, getCountryNames(row.countryCode)].join(' '),
       spellings: listSpellings(name),
       alternateNames: postalCodes,

@@ -64,7 +64,8 @@ function toTownPlace(town: GeoNamesTown, divisions: Map<string, Division>): Draf
   const region = divisions.get(town.admin1Code)?.name ?? '';
   const subregion = divisions.get(town.admin2Code)?.name ?? '';
   const province = (SECOND_LEVEL_PROVINCE_COUNTRIES.has(town.countryCode) && subregion) || region;
-  const abbreviation = getRegionAbbreviation(town.admin1Code, region);
+  const regionCode = town.admin1Code.slice(`${town.countryCode}.`.length);
+  const abbreviation = getRegionAbbreviation(regionCode, region);
   return {
     id: `town-${town.id}`,
     name: town.name,
@@ -77,6 +78,7 @@ function toTownPlace(town: GeoNamesTown, divisions: Map<string, Division>): Draf
     timezone: town.timezone,
     population: town.population,
     courseProvince: town.featureCode === 'PPLX' ? null : province,
+    regionCode,
     areaNames: `${subregion} ${region} ${abbreviation} ${getCountryNames(town.countryCode)}`,
     spellings: listSpellings(town.name),
     alternateNames: town.alternateNames.filter((name) => name !== town.name),

@@ -5,7 +5,7 @@ import { parseCsvTable } from '../../csv.ts';
 import type { CourseFile } from '../types.ts';
 import { convertCsvRows, COORDINATE_COLUMNS, parseDecimal, parsePosition } from './cells.ts';
 
-// `holes` is left out because it counts filled scorecard cells. `state` and `country` can be wrong.
+// `holes` counts filled scorecard cells and `country` is "US" for Canada too, so both are left out.
 const COLUMNS = {
   id: { isRequired: true },
   name: { isRequired: true },
@@ -46,7 +46,7 @@ function repairName(name: string): string {
     .replace(/\b(Course|Par 3( Golf)?) (?=Driving Range)/, '$&& ')
     .replace(/\b(Tpc|L?[Pp]ga|Rv|Afb|Nas|Ii|Iii)\b/g, (acronym) => acronym.toUpperCase())
     .replace(/(?<=\bMc)[a-z]/g, (letter) => letter.toUpperCase())
-    .replace(/ (At|Of|And|On)(?= )/g, (word) => word.toLowerCase());
+    .replace(/ (At|Of|And)(?= )/g, (word) => word.toLowerCase());
 }
 
 /** The `type` column states who may play, as in "Public/Resort". */
@@ -89,6 +89,7 @@ export function parseOpenGolfApiCsv(text: string): CourseFile {
     // A full address repeats the city and the state.
     street: cells.address.replace(/(^|, )[^,]+, [A-Z]{2}\b[^,]*(, (USA|Canada))?$/, ''),
     municipality: cells.city,
+    regionCode: cells.state,
     phone: hasTrustedPhone(cells) ? cells.phone : '',
     website: cells.website,
     par: parseDecimal(cells.par),
