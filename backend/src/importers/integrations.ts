@@ -46,6 +46,7 @@ function parseRows(
 
   function parseRow({ line, values, error }: Row): IntegrationSettings {
     if (error) throw new Error(`${error}.`);
+    if (values.courseId === '') throw new Error('courseId is empty.');
     const earlierLine = linesByCourseId.get(values.courseId);
     if (earlierLine) throw new Error(`Course "${values.courseId}" is also on line ${earlierLine}.`);
     linesByCourseId.set(values.courseId, line);
@@ -72,7 +73,8 @@ export async function importIntegrations(
   const text = await readInputText(location, maxFileBytes);
   const { rows, ignoredHeaders } = parseCsvTable(text, columns);
   if (rows.length === 0) throw new ImportError(`${location} has a header but no rows.`);
-  const courseIds = rows.map((row) => row.values.courseId);
+  // PostgreSQL refuses NUL in a parameter. Such a row is then reported as an unknown course.
+  const courseIds = rows.map((row) => row.values.courseId).filter((id) => !id.includes('\0'));
   const integrations = parseRows(rows, adapters, await findCountryCodesByCourseId(pool, courseIds));
   const counts = await withTransaction(pool, (client) => saveIntegrations(client, integrations));
   return { ...counts, ignoredHeaders };

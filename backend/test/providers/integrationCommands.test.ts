@@ -202,9 +202,11 @@ describe('import-integrations', () => {
 
   test.each([
     ['c-9,feed,{},', 'Line 3: No course has the id "c-9"'],
+    ['c-\0,feed,{},', 'Line 3: No course has the id'],
+    [',feed,{},', 'Line 3: courseId is empty'],
     ['c-2,feed,{},', 'Line 3: Invalid config: url'],
     [firstRow, 'Line 3: Course "c-1" is also on line 2'],
-  ])('the row %s cancels the import', async (row, expectedMessage) => {
+  ])('the row %j cancels the import', async (row, expectedMessage) => {
     await expect(importLines(header, firstRow, row)).rejects.toThrow(expectedMessage);
 
     expect(await listStored()).toEqual([]);
