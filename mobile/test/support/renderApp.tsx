@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { api } from '@/api/generated';
@@ -10,6 +10,8 @@ import { startStubApi, type StubApi } from '../stubApi/startStubApi';
 import { createFakeServices, type FakeServicesOptions } from './createFakeServices';
 
 const routeContext = getMockContext(path.join(__dirname, '../../app'));
+// Compiling the screens on a cold cache would otherwise count toward the first test's timeout.
+routeContext.keys().forEach((key) => routeContext(key));
 
 interface RenderAppOptions extends Omit<FakeServicesOptions, 'apiUrl'> {
   /** The route that the app opens at, as from a link. */
@@ -21,14 +23,14 @@ interface RenderAppOptions extends Omit<FakeServicesOptions, 'apiUrl'> {
 let runningStore: ReturnType<typeof createStore> | undefined;
 const runningStubApis: StubApi[] = [];
 
-function stopApp() {
-  cleanup();
+async function stopApp() {
+  await cleanupAsync();
   runningStore?.dispatch(api.util.resetApiState());
   runningStore = undefined;
 }
 
 async function startApp(services, location) {
-  stopApp();
+  await stopApp();
   const store = createStore(services);
   runningStore = store;
   render(
@@ -42,7 +44,7 @@ async function startApp(services, location) {
 }
 
 afterEach(async () => {
-  stopApp();
+  await stopApp();
   await Promise.all(runningStubApis.splice(0).map((stubApi) => stubApi.stop()));
 });
 
