@@ -1,0 +1,25 @@
+import type { CourseMatches } from './results';
+
+export const defaultPlanDayCount = 5;
+export const maxPlanDayCount = 7;
+
+export interface PlanDay extends CourseMatches {
+  date: string;
+}
+
+/**
+ * Finds the first date with the lowest price for the longest round on offer. Null when the days do
+ * not differ in that price, or while one is still loading.
+ */
+export function findCheapestDate(days: PlanDay[]): string | null {
+  if (days.some((day) => day.status === 'loading')) return null;
+
+  const prices = days.flatMap(({ date, lowestPrice }) =>
+    lowestPrice ? [{ ...lowestPrice, date }] : [],
+  );
+  const longestHoles = Math.max(...prices.map((price) => price.holes));
+  const comparablePrices = prices.filter((price) => price.holes === longestHoles);
+  const amounts = comparablePrices.map((price) => price.amount);
+  if (new Set(amounts).size < 2) return null;
+  return comparablePrices.find((price) => price.amount === Math.min(...amounts))?.date ?? null;
+}
