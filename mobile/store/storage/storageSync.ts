@@ -1,0 +1,74 @@
+import type { Dispatch } from '@reduxjs/toolkit';
+import PQueue from 'p-queue';
+import type { Services } from '@/services/types';
+import { noticeShown } from '../slices/notices';
+import type { RootState } from '../types';
+import { clearSavedResults } from './savedResults';
+import { storedKeys, type StoredKey } from './storedKeys';
+import { getStorageKey, parseStoredText, writeStoredValue } from './storedValues';
+
+interface StoreAccess {
+  dispatch: Dispatch;
+  getState: () => RootState;
+}
+
+export interface StorageSync {
+  /** Reads each key that has not been read yet, then writes each key whose state has changed. */
+  synchronize: (store: StoreAccess) => Promise<void>;
+}
+
+/**
+ * A key is never written before it has been read and merged into the state, so neither an early
+ * change nor a failed read can overwrite stored data. A failed step is repeated by the next call.
+ */
+export function createStorageSync(services: Services): StorageSync {
+  const queue = new PQueue({ concurrency: 1 });
+  const storedJsonByName = new Map<string, string>();
+
+  async function readKey(key: StoredKey, store: StoreAccess): Promise<void> {
+    const storageKey = getStorageKey(key.name);
+    const text = await services.storage.getItem(storageKey);
+    if (text === null) {
+      storedJsonByName.set(key.name, JSON.stringify(key.initialValue));
+      return;
+    }
+
+    const value = parseStoredText(text);
+    const { action, isIntact } = key.restore(value);
+    if (action) store.dispatch(action);
+    if (!isIntact) {
+      await services.storage.setItem(`${storageKey}.corrupt.${services.clock.getNowMs()}`, text);
+      store.dispatch(noticeShown({ messageKey: 'notices.storageCorrupt' }));
+    }
+    storedJsonByName.set(key.name, isIntact ? JSON.stringify(value) : '');
+  }
+
+  async function writeKey(key: StoredKey, store: StoreAccess): Promise<void> {
+    const value = key.select(store.getState());
+    const json = JSON.stringify(value);
+    if (json === storedJsonByName.get(key.name)) return;
+
+    try {
+      await writeStoredValue(services, key.name, value);
+    } catch {
+      // Storage may be full. The saved results are its largest value, and can be fetched again.
+      await clearSavedResults(services);
+      await writeStoredValue(services, key.name, value);
+    }
+    storedJsonByName.set(key.name, json);
+  }
+
+  async function synchronizeKey(key: StoredKey, store: StoreAccess): Promise<void> {
+    if (!storedJsonByName.has(key.name)) await readKey(key, store);
+    await writeKey(key, store);
+  }
+
+  async function synchronizeAllKeys(store: StoreAccess): Promise<void> {
+    const outcomes = await Promise.allSettled(storedKeys.map((key) => synchronizeKey(key, store)));
+    if (outcomes.some((outcome) => outcome.status === 'rejected')) {
+      store.dispatch(noticeShown({ messageKey: 'notices.storageFailed' }));
+    }
+  }
+
+  return { synchronize: (store) => queue.add(() => synchronizeAllKeys(store)) };
+}
