@@ -1,0 +1,1 @@
+export { FiltersSheet as default } from '@/components/filters/FiltersSheet';

@@ -1,0 +1,1 @@
+export { TeeTimeSheet as default } from '@/components/booking/TeeTimeSheet';

@@ -1,0 +1,78 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
+import { Text } from '@/components/ui/Text';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useAppDispatch } from '@/hooks/useStore';
+import { describeTimeFilters, joinText } from '@/lib/descriptions';
+import { buildCoursePath } from '@/lib/links';
+import { createManualOrigin } from '@/lib/origin';
+import { removeAlert } from '@/store/collections';
+import { filtersChanged, originChosen } from '@/store/slices/search';
+import type { Alert } from '@/store/storage/schemas';
+
+function AlertRow({ alert }: { alert: Alert }): ReactNode {
+  const dispatch = useAppDispatch();
+  const router = useRouter();
+  const localization = useLocalization();
+  const { t, formatShortDate, formatRadius } = localization;
+  const { target, filters } = alert;
+  const place = (target.kind === 'search' && target.label) || t('alerts.savedPosition');
+  const name =
+    target.kind === 'course'
+      ? target.name
+      : t('alerts.searchTitle', { place, radius: formatRadius(filters.radiusKm) });
+  const remove = (): void => dispatch(removeAlert(alert));
+
+  function open(): void {
+    if (target.kind === 'course') {
+      router.push(buildCoursePath(target.courseId, filters.date));
+      return;
+    }
+    dispatch(originChosen(createManualOrigin({ ...target, label: place })));
+    dispatch(filtersChanged(filters));
+    router.navigate('/');
+  }
+
+  return (
+    <SwipeToDelete name={name} onDelete={remove}>
+      <ListRow
+        icon="notifications"
+        title={name}
+        subtitle={joinText([
+          formatShortDate(filters.date),
+          ...describeTimeFilters(filters, localization),
+        ])}
+        accessory={
+          <IconButton
+            icon="trash-outline"
+            size={20}
+            color="textMuted"
+            label={t('alerts.remove', { name })}
+            onPress={remove}
+          />
+        }
+        onPress={open}
+      />
+    </SwipeToDelete>
+  );
+}
+
+export function AlertList({ alerts }: { alerts: Alert[] }): ReactNode {
+  const { t } = useLocalization();
+  return (
+    <Section title={t('alerts.title')}>
+      <RowGroup>
+        {alerts.map((alert) => (
+          <AlertRow key={alert.id} alert={alert} />
+        ))}
+      </RowGroup>
+      <Text variant="secondary" color="textMuted">
+        {t('alerts.frequencyNote')}
+      </Text>
+    </Section>
+  );
+}

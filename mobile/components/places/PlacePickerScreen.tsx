@@ -1,0 +1,102 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { Screen, ScrollBody } from '@/components/ui/Screen';
+import { Column } from '@/components/ui/Stacks';
+import { TextField } from '@/components/ui/TextField';
+import { TitleRow } from '@/components/ui/TitleRow';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { useDeviceLocation } from '@/hooks/useDeviceLocation';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useAppDispatch } from '@/hooks/useStore';
+import { choosePlace } from '@/store/collections';
+import { openSystemSettings } from '@/store/handOffs';
+import { isLocationProblem } from '@/store/slices/search';
+import type { PlaceDetails } from '@/store/storage/schemas';
+import { PlaceSuggestions } from './PlaceSuggestions';
+import { StoredPlaces } from './StoredPlaces';
+
+const maxQueryLength = 100;
+
+export function PlacePickerScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const close = useCloseScreen();
+  const { t } = useLocalization();
+  const params = useLocalSearchParams();
+  const { isLocating, locate } = useDeviceLocation();
+  const [problem, setProblem] = useState(isLocationProblem(params.problem) ? params.problem : null);
+  const [query, setQuery] = useState('');
+
+  function choose(place: PlaceDetails): void {
+    dispatch(choosePlace(place));
+    close();
+  }
+
+  function chooseDeviceLocation(): void {
+    setProblem(null);
+    locate((newProblem) => (newProblem ? setProblem(newProblem) : close()));
+  }
+
+  const clearButton = (
+    <IconButton
+      icon="close-circle"
+      size={18}
+      color="textMuted"
+      label={t('places.clear')}
+      onPress={() => setQuery('')}
+    />
+  );
+  const settingsAction = {
+    title: t('tabs.settings'),
+    label: t('settings.openSystemSettings'),
+    onPress: () => void dispatch(openSystemSettings()),
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+      <Screen>
+        <ScrollBody>
+          <Column gap="md">
+            <TitleRow title={t('places.title')}>
+              <Button variant="plain" title={t('common.cancel')} onPress={close} />
+            </TitleRow>
+            <TextField
+              autoFocus
+              autoCorrect={false}
+              icon="search"
+              label={t('places.searchLabel')}
+              placeholder={t('places.searchPlaceholder')}
+              maxLength={maxQueryLength}
+              returnKeyType="search"
+              value={query}
+              onChangeText={setQuery}
+              accessory={query ? clearButton : null}
+            />
+            <PlaceSuggestions query={query.trim()} onChoose={choose} />
+            <RowGroup>
+              <ListRow
+                icon="navigate"
+                title={t(isLocating ? 'location.locating' : 'common.useMyLocation')}
+                isDisabled={isLocating}
+                onPress={chooseDeviceLocation}
+              />
+            </RowGroup>
+            {problem && (
+              <Banner
+                icon="information-circle-outline"
+                text={t(`location.${problem}`)}
+                action={problem === 'denied' ? settingsAction : undefined}
+              />
+            )}
+          </Column>
+          <StoredPlaces onChoose={choose} />
+        </ScrollBody>
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1 } });

@@ -1,0 +1,75 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Course } from '@/api/generated';
+import { Icon } from '@/components/ui/Icon';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Row } from '@/components/ui/Stacks';
+import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
+import { useLocalization } from '@/hooks/useLocalization';
+import { joinText } from '@/lib/descriptions';
+import { buildCoursePath } from '@/lib/links';
+import type { PlanDay } from '@/lib/plan';
+import { getFullRoundHoles, pickDistinctStarts } from '@/lib/slots';
+import type { PlanLayout } from './usePlanLayout';
+
+interface PlanCellProps {
+  course: Course;
+  day: PlanDay;
+  isCheapest: boolean;
+  layoutKind: PlanLayout['kind'];
+}
+
+export function PlanCell({ course, day, isCheapest, layoutKind }: PlanCellProps): ReactNode {
+  const router = useRouter();
+  const { t, formatMoney, formatSpokenMoney, formatLongDate, formatWeekdayAndDay } =
+    useLocalization();
+  if (day.status === 'loading') return <Skeleton height={layoutKind === 'table' ? 52 : 68} />;
+
+  const { date, lowestPrice: price } = day;
+  const startCount = pickDistinctStarts(day.teeTimes).length;
+  const emptyText = t(day.status === 'unavailableError' ? 'plan.unknown' : 'plan.none');
+  const countText = startCount > 0 ? t('plan.times', { count: startCount }) : emptyText;
+  const lengthText =
+    price && price.holes !== getFullRoundHoles(course) && t('common.holes', { count: price.holes });
+  const spokenPrice = price && t('plan.from', { price: formatSpokenMoney(price) });
+  const label = joinText(
+    [
+      course.name,
+      formatLongDate(date),
+      countText,
+      spokenPrice,
+      lengthText,
+      isCheapest && t('plan.cheapest'),
+    ],
+    ', ',
+  );
+  const isList = layoutKind === 'list';
+  const captionProps = { variant: 'caption', color: 'textMuted', isCentered: !isList } as const;
+
+  return (
+    <Tile
+      isRaised
+      isHighlighted={isCheapest}
+      label={label}
+      onPress={() => router.push(buildCoursePath(course.id, date))}
+      style={!isList && styles.cell}
+    >
+      {layoutKind !== 'table' && <Text {...captionProps}>{formatWeekdayAndDay(date)}</Text>}
+      <Row gap="none" style={!isList && styles.centered}>
+        {isCheapest && <Icon name="caret-down" size={10} />}
+        <Text variant="control" color={isCheapest ? 'accent' : 'text'} isCentered={!isList}>
+          {price ? formatMoney(price) : '–'}
+        </Text>
+      </Row>
+      <Text {...captionProps}>{countText}</Text>
+      {lengthText && <Text {...captionProps}>{lengthText}</Text>}
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: 1 },
+  centered: { justifyContent: 'center' },
+});

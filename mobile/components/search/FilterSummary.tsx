@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { IconText } from '@/components/ui/IconText';
+import { Tile } from '@/components/ui/Tile';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useAppSelector } from '@/hooks/useStore';
+import {
+  describeCourseFilters,
+  describeDate,
+  describeTimeFilters,
+  joinText,
+} from '@/lib/descriptions';
+import { selectDatedFilters, selectPlanDates, selectToday } from '@/store/selectors/search';
+
+/** The chip that summarises the filters of one tab, and opens the Filters sheet. */
+export function FilterSummary({ mode }: { mode: 'results' | 'plan' | 'favorites' }): ReactNode {
+  const router = useRouter();
+  const localization = useLocalization();
+  const { t, formatDayAndMonth } = localization;
+  const filters = useAppSelector(selectDatedFilters);
+  const today = useAppSelector(selectToday);
+  const lastPlanDate = useAppSelector(selectPlanDates).at(-1) ?? filters.date;
+
+  const summary = joinText([
+    mode === 'plan' && lastPlanDate !== filters.date
+      ? `${formatDayAndMonth(filters.date)} – ${formatDayAndMonth(lastPlanDate)}`
+      : describeDate(filters.date, today, localization),
+    ...describeTimeFilters(filters, localization),
+    ...(mode === 'favorites' ? [] : describeCourseFilters(filters, localization)),
+  ]);
+  return (
+    <Tile
+      isHighlighted
+      label={t('search.filtersLabel', { summary })}
+      onPress={() => router.push({ pathname: '/filters', params: { mode } })}
+    >
+      <IconText icon="options-outline" text={summary} variant="control" color="accent" />
+    </Tile>
+  );
+}

@@ -1,0 +1,106 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
+import { joinText } from '@/lib/descriptions';
+import { createThemedStyles } from '@/theme/ThemeContext';
+import { radii, spacing, type ColorName } from '@/theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Fill } from './Stacks';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  icon: IconName;
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  /** Hints at what a tap does. */
+  trailingIcon?: IconName;
+  /** Controls of their own, beside the tappable part of the row. */
+  accessory?: ReactNode;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow(props: ListRowProps): ReactNode {
+  const { icon, title, subtitle, titleColor, trailingIcon, accessory, isDisabled, onPress } = props;
+  const styles = useStyles();
+  const { isLargeText } = useLayout();
+  const mainStyle = [styles.main, !isLargeText && styles.rowMain];
+
+  const content = (
+    <>
+      {!isLargeText && <Icon name={icon} size={20} color={titleColor} />}
+      <Fill>
+        <Text variant="bodyStrong" color={titleColor}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </Fill>
+      {!isLargeText && trailingIcon && <Icon name={trailingIcon} color="textMuted" />}
+    </>
+  );
+
+  return (
+    <View style={[styles.container, !isLargeText && styles.row]}>
+      {onPress ? (
+        <Touchable
+          label={joinText([title, subtitle], ', ')}
+          disabled={isDisabled}
+          onPress={onPress}
+          style={mainStyle}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={mainStyle}>
+          {content}
+        </View>
+      )}
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
+    </View>
+  );
+}
+
+/** A card of rows with a hairline between them. */
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const rows = Children.toArray(children) as ReactElement[];
+  return (
+    <View style={styles.group}>
+      {rows.map((row, index) => (
+        <View key={row.key}>
+          {index > 0 && <View style={styles.separator} />}
+          {row}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { backgroundColor: colors.card },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+  },
+  rowMain: { flex: 1 },
+  accessory: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  group: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: radii.card,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  separator: { height: 1, marginHorizontal: 14, backgroundColor: colors.border },
+}));
