@@ -24,6 +24,7 @@ const apisMissingFromHermes = [
   ...['formatRange', 'formatRangeToParts', 'formatToParts', 'toSorted'].map((property) => ({
     property,
   })),
+  { property: 'throwIfAborted' },
   // Luxon builds these on Intl.RelativeTimeFormat, Intl.ListFormat and timeZoneName.
   ...['toRelative', 'toRelativeCalendar', 'toHuman', 'offsetNameShort', 'offsetNameLong'].map(
     (property) => ({ property }),
