@@ -5,7 +5,7 @@ import type { Layout, SourceRow } from './types.ts';
 type LayoutEvidence = Pick<SourceRow, 'holes' | 'type'>;
 
 const HOLE_COUNT_PATTERN =
-  /\b(?<!\d )(\d{1,2}|nine|eighteen) ?(?:holes?|loch|trous|hoyos|buche|buracos|forats|hals?|hullers?|jamek)\b/;
+  /\b(?<!\b\d+ )(\d{1,2}|nine|eighteen) ?(?:holes?|loch|trous|hoyos|buche|buracos|forats|hals?|hullers?|jamek)\b/;
 const HOLE_COUNT_WORDS: Record<string, number> = { nine: 9, eighteen: 18 };
 const HOLE_COUNTS = [9, 18, 27, 36] as const;
 

@@ -6,10 +6,12 @@ const DIVISION_WORDS =
   'regierungsbezirk|politischer bezirk|bezirk|landkreis|okres|obshtina|amphoe|kabupaten|kanton|' +
   'canton|(?:royal |metropolitan |city and )?borough(?= of)|(?:state|city and county|county|city)(?= of)';
 const DIVISION_PREFIX_PATTERN = new RegExp(
-  `^(?:${DIVISION_WORDS})(?: autonoma)? (?:(?:of|de|del|di|da|do|du|des|della) |d['’]|dell['’])?(?=\\p{Lu}|la )`,
+  `^(?:${DIVISION_WORDS})(?: autonoma)? (?:(?:of|de|del|di|da|do|du|des|della) |d['’]|dell['’])?`,
   'iu',
 );
 const DIVISION_SUFFIX_PATTERN = / (?:province|department|kommune?|municipality|council|İlçesi)$/iu;
+const ADJECTIVE_PATTERN =
+  /^(federal|nacional|capital|central|especial|((north|south|east|west)(ern)?[ -]?)+)$/i;
 
 /** Names in common use that CLDR lacks. */
 const COUNTRY_ALIASES: Record<string, string> = {
@@ -29,9 +31,10 @@ const ABBREVIATIONS: [string, string][] = [
   ['Mount', 'Mt'],
 ];
 
-/** "Provincia de Málaga" becomes "Málaga". */
+/** "Provincia de Málaga" becomes "Málaga". "Northern Province" needs both its words. */
 export function removeDivisionWords(name: string): string {
-  return name.replace(DIVISION_PREFIX_PATTERN, '').replace(DIVISION_SUFFIX_PATTERN, '');
+  const bareName = name.replace(DIVISION_PREFIX_PATTERN, '').replace(DIVISION_SUFFIX_PATTERN, '');
+  return ADJECTIVE_PATTERN.test(bareName) ? name : bareName;
 }
 
 /** "Saint Andrews" gives "St Andrews", and "St. Louis" gives "Saint Louis". */

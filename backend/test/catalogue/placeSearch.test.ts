@@ -1,0 +1,137 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { placeSchema } from '../../src/contract/place.ts';
+import { searchPlaces } from '../../src/db/places.ts';
+import { buildOverpassJson, useCatalogue } from './support.ts';
+
+const catalogue = useCatalogue();
+
+function search(query, near) {
+  return searchPlaces(catalogue.pool, { query, near });
+}
+
+describe('matching', () => {
+  test.each([
+    ['malaga', 'Málaga'],
+    ['MÁLAGA', 'Málaga'],
+    ['Ma\u0301laga', 'Málaga'],
+    ['tromso', 'Tromsø'],
+    ['lodz', 'Łódź'],
+    ["l'hospitalet", "L'Hospitalet de Llobregat"],
+    ['l’hospitalet', "L'Hospitalet de Llobregat"],
+    ['l hospitalet', "L'Hospitalet de Llobregat"],
+    ['lhospitalet', "L'Hospitalet de Llobregat"],
+    ['llobre', "L'Hospitalet de Llobregat"],
+    ['jerez frontera', 'Jerez de la Frontera'],
+    ['st. andrews', 'Saint Andrews'],
+    ['seville', 'Sevilla'],
+    ['Севилья', 'Sevilla'],
+    ['playa verde', 'Playa Verde'],
+    ['11999', 'Playa Verde'],
+    ['29999', 'Málaga'],
+    ['el palmar', 'El Palmar'],
+  ])('"%s" finds %s first', async (query, expectedName) => {
+    expect((await search(query))[0].name).toBe(expectedName);
+  });
+
+  test.each(['marbela', 'marbellla', 'mrabella', 'narbella', 'marbela spain'])(
+    'the typo "%s" finds Marbella',
+    async (query) => {
+      expect((await search(query))[0].name).toBe('Marbella');
+    },
+  );
+
+  test.each(['%%', '__', "''", 'm', '', 'ghostville', 'agp'])(
+    '"%s" finds nothing',
+    async (query) => {
+      expect(await search(query)).toEqual([]);
+    },
+  );
+
+  test('a typo is not considered while something matches', async () => {
+    await catalogue.importText(buildOverpassJson([{ name: 'Marbela Golf' }]));
+
+    expect((await search('marbela')).map((place) => place.name)).toEqual(['Marbela Golf']);
+  });
+
+  test('any text gives a valid list', async () => {
+    const fragment = fc.oneof(
+      fc.string({ unit: 'binary', maxLength: 6 }),
+      fc.constantFrom('mal', 'golf', "'", '\\', ':*', '&', ' ', '\0', '＇', '＼'),
+    );
+    await fc.assert(
+      fc.asyncProperty(fc.array(fragment), async (fragments) => {
+        const places = await search(fragments.join(''), { lat: 90, lng: -180 });
+        expect(placeSchema.array().max(10).safeParse(places).success).toBe(true);
+      }),
+    );
+  });
+});
+
+describe('ranking', () => {
+  test('the more populous namesake comes first', async () => {
+    expect((await search('cordoba'))[0].countryCode).toBe('AR');
+  });
+
+  test('a nearby namesake comes before a more populous one', async () => {
+    expect((await search('cordoba', { lat: 36.72, lng: -4.42 }))[0].countryCode).toBe('ES');
+  });
+
+  test.each([
+    ['cordoba spain', 'ES'],
+    ['cordoba, españa', 'ES'],
+    ['cordoba andal', 'ES'],
+    ['scottsdale, az', 'US'],
+    ['scottsdale usa', 'US'],
+  ])('"%s" finds only places in %s', async (query, countryCode) => {
+    const places = await search(query);
+
+    expect(new Set(places.map((place) => place.countryCode))).toEqual(new Set([countryCode]));
+  });
+});
+
+describe('suggestions', () => {
+  test('a city comes before its province, and neither repeats as a postal locality', async () => {
+    expect(await search('malaga')).toMatchObject([
+      {
+        name: 'Málaga',
+        kind: 'city',
+        region: 'Andalusia',
+        country: 'Spain',
+        timezone: 'Europe/Madrid',
+      },
+      { name: 'Málaga', kind: 'province' },
+    ]);
+  });
+
+  test('a province is at its seat, not at its largest town', async () => {
+    const province = (await search('cadiz')).find((place) => place.kind === 'province');
+
+    expect(province).toMatchObject({ name: 'Cádiz', lat: 36.53, lng: -6.29 });
+  });
+
+  test('namesakes in one region are told apart by their county', async () => {
+    expect((await search('oakwood')).map((place) => place.region)).toEqual([
+      'Montgomery County, Ohio',
+      'Cuyahoga County, Ohio',
+    ]);
+  });
+
+  test('a course is found by its words in any order, and has its course id', async () => {
+    await catalogue.importText(buildOverpassJson([{ name: "Club de Golf King's Peñón" }]));
+    const [course] = await catalogue.listCourses();
+
+    expect(await search('penon kings golf')).toMatchObject([
+      { id: course.id, kind: 'course', region: 'Málaga', country: 'Spain' },
+    ]);
+  });
+
+  test('many courses do not displace the places of their name', async () => {
+    const courses = Array.from({ length: 20 }, (_, index) => ({ name: `Málaga Golf ${index}` }));
+    await catalogue.importText(buildOverpassJson(courses));
+
+    const kinds = (await search('malaga')).map((place) => place.kind);
+
+    expect(kinds).toEqual(['city', 'province', ...Array(8).fill('course')]);
+  });
+});
