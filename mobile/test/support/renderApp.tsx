@@ -43,6 +43,11 @@ async function startApp(services, location) {
   return store;
 }
 
+// Real HTTP replies update the store between a test's steps, where no act() call can wrap them.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 afterEach(async () => {
   await stopApp();
   await Promise.all(runningStubApis.splice(0).map((stubApi) => stubApi.stop()));
