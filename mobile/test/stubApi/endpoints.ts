@@ -1,6 +1,7 @@
+import { getDistance } from 'geolib';
 import type { Course, Place, Problem, TeeTime } from '@/api/generated';
 import { courses, createTeeTimes, credits, places, type Slot } from './fixtures';
-import { createRoute, findCourses, findPlaces, type Query } from './search';
+import { createRoute, findCourses, findPlaces, parsePosition, type Query } from './search';
 
 /** What the stub serves. A test may change any field at any time. */
 export interface StubData {
@@ -64,7 +65,8 @@ function isCached(data: StubData, { id, availabilityMode }: Course): boolean {
 }
 
 function isRoutable(data: StubData, destination: string): boolean {
-  const course = data.courses.find(({ lat, lng }) => destination === `${lat},${lng}`);
+  const position = parsePosition(destination);
+  const course = data.courses.find((item) => getDistance(item, position) <= 1);
   return !course || !data.unroutableCourseIds.includes(course.id);
 }
 

@@ -40,7 +40,7 @@ export function findPlaces(places: Place[], text: string): Place[] {
     .slice(0, MAX_PLACE_COUNT);
 }
 
-function parsePosition(text: string): Coordinates {
+export function parsePosition(text: string): Coordinates {
   const [lat, lng] = text.split(',');
   return { lat: Number(lat), lng: Number(lng) };
 }
