@@ -1,5 +1,6 @@
-import { parse, type Options } from 'csv-parse/sync';
+import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { ImportError } from './importError.ts';
+import { assertRowCount } from './inputFile.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE = 20;
@@ -121,10 +122,12 @@ export function parseCsvTable<Name extends string>(
         row.error = `${cells.length} cells for ${names.length} columns; quote values that contain "${delimiter}"`;
       }
       rows.push(row);
+      assertRowCount(rows.length);
     });
   } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
     const line = (rows.at(-1) ?? header).line;
-    throw new ImportError(`Invalid CSV after line ${line}: ${(error as Error).message}`);
+    throw new ImportError(`Invalid CSV after line ${line}: ${error.message}`);
   }
   return {
     columnNames: names.filter((name) => name !== undefined),

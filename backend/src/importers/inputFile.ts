@@ -6,11 +6,18 @@ import { ImportError } from './importError.ts';
 
 const MEGABYTE = 1024 * 1024;
 const MAX_INPUT_BYTES = 128 * MEGABYTE;
+const MAX_ROW_COUNT = 250_000;
 const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 
 /** npm runs a script in the package's directory, and sets INIT_CWD to where it was typed. */
 export function resolveInputPath(inputPath: string): string {
   return path.resolve(process.env.INIT_CWD ?? '', inputPath);
+}
+
+/** Short rows fit the size limit in numbers that would exhaust the memory. */
+export function assertRowCount(rowCount: number): void {
+  if (rowCount <= MAX_ROW_COUNT) return;
+  throw new ImportError(`The file exceeds the limit of ${MAX_ROW_COUNT} rows. Split it.`);
 }
 
 function createSizeError(maxBytes: number): ImportError {

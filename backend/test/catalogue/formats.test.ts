@@ -69,6 +69,15 @@ describe('GeoJSON', () => {
 });
 
 describe('Overpass JSON', () => {
+  test('bounds give the centre and the area', () => {
+    const bounds = { minlat: 0, minlon: 10, maxlat: 0.01, maxlon: 10.01 };
+    const elements = [{ type: 'way', id: 1, bounds, tags: { name: 'Elm' } }];
+
+    expect(parseRows(JSON.stringify({ elements }))).toMatchObject([
+      { lat: 0.005, areaHectares: expect.closeTo(124, 0) },
+    ]);
+  });
+
   test('nodes and relations are read, and untagged vertices are not', () => {
     const elements = [
       { type: 'node', id: 1, lat: 1, lon: 2, tags: { name: 'Elm' } },

@@ -103,6 +103,12 @@ describe('parseCsvTable', () => {
     expect(() => parseCsvTable(text, columns)).toThrow(expectedMessage);
   });
 
+  test('refuses more rows than the limit', () => {
+    const text = `name,lat\n${'Elm,1\n'.repeat(250_001)}`;
+
+    expect(() => parseCsvTable(text, columns)).toThrow('exceeds the limit of 250000 rows');
+  });
+
   test('quoted values survive every delimiter', () => {
     const value = fc.string({ unit: fc.constantFrom(...'aá,;\t|"\n ') }).map((text) => `x${text}x`);
     fc.assert(

@@ -174,6 +174,17 @@ describe('one source', () => {
     expect(await catalogue.listNames()).toHaveLength(4);
   });
 
+  test("a course without a stated access gets that of its club's other courses", async () => {
+    const rows = [{ name: 'East At Elm Club', type: 'Private' }, { name: 'West At Elm Club' }];
+
+    await catalogue.importText(buildOpenGolfApiCsv(rows));
+
+    expect(await catalogue.listCourses()).toMatchObject([
+      { access: 'private' },
+      { access: 'private' },
+    ]);
+  });
+
   test("a namesake that was geocoded onto another club does not change that club's access", async () => {
     const text = buildOpenGolfApiCsv([
       { name: 'Elm River Country Club', type: 'Private' },

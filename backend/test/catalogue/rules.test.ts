@@ -12,6 +12,7 @@ describe('playability', () => {
     ['Meadow FootGolf Course', 'not golf'],
     ['Elm Park Disc Golf Course', 'not golf'],
     ['Bauern- und Fußballgolf Huber', 'not golf'],
+    ['Elm Park DGC', 'not golf'],
     ['Мини-гольф Парк', 'not golf'],
     ['森のパークゴルフ場', 'not golf'],
     ['Elm Driving Range', 'practice facility'],

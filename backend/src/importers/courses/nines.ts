@@ -1,4 +1,4 @@
-import { groupBy } from '../collections.ts';
+import { groupBy, listDistinct } from '../collections.ts';
 import { createSpatialIndex } from '../geometry.ts';
 import { deriveLayout } from './layout.ts';
 import { foldCourseName, isLayoutWord, listDistinctiveWords } from './names.ts';
@@ -88,6 +88,14 @@ function renameLayout(layout: ClubLayout, siblings: ClubLayout[]): SourceRow {
   return isMainCourse ? { ...row, name: clubName } : row;
 }
 
+/** A course without a stated access has its club's, if the club's other courses agree on it. */
+function getClubAccess({ row }: ClubLayout, siblings: ClubLayout[]): SourceRow['access'] {
+  const accesses = listDistinct(siblings.map((sibling) => sibling.row.access)).filter(
+    (access) => access && access !== 'unknown',
+  );
+  return accesses.length === 1 ? accesses[0] : row.access;
+}
+
 /** Gives the club's name to the rows for its nines and their combinations, so that they merge. */
 export function combineNines(rows: SourceRow[]): SourceRow[] {
   const renamedRows = new Map<SourceRow, SourceRow>();
@@ -99,7 +107,8 @@ export function combineNines(rows: SourceRow[]): SourceRow[] {
         radiusKm: CLUB_RADIUS_KM,
         limit: MAX_LAYOUT_COUNT,
       });
-      renamedRows.set(layout.row, renameLayout(layout, siblings));
+      const access = getClubAccess(layout, siblings);
+      renamedRows.set(layout.row, { ...renameLayout(layout, siblings), access });
     }
   }
   return rows.map((row) => renamedRows.get(row) ?? row);

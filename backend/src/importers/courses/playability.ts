@@ -9,22 +9,22 @@ function joinPatterns(...patterns: RegExp[]): RegExp {
 
 const OTHER_GAME_PATTERN = joinPatterns(
   /\b(mini|miniature|midget|crazy|adventure|abenteuer|aventyrs|dschungel|bahnen) ?golf/,
-  /\b(football|fussball|fo[dt]?bal+|fotbolls?|voet|fut|soccer|dis[ck]|frisbee) ?golf/,
-  /\b(swin|bauern|boeren|supa|multi|indoor|virtual) ?golf|\b(swing|cross|foot|top|ban)golf/,
+  /\b(football|fussball|fo[dt]?bal+|fodbold|fotbolls?|voet|fut|soccer|dis[ck]|frisbee) ?golf/,
+  /\b(swin|bauern|boeren|supa|archery|multi|indoor|virtual) ?golf|\b(swing|cross|foot|top|ban)golf/,
   // As separate words these also occur in the names of clubs, as in "Hill Top Golf Course".
   /^(foot|top) golf|\bfoot golf\b(?! (club|course|links))/,
-  /\b(soccerpark|snag|bigshots|simulators?|putt putt|mini cour[cs]e|golf su pista|golf indoor)\b/,
+  /\b(soccerpark|snag|bigshots|dgc|x golf|simulators?|putt? putt?|mini cour[cs]e|golf su pista|golf indoor)\b/,
   /(мини|міні) ?гольф|ミニ|ハ ?ークコ ?ルフ/,
 );
 const PRACTICE_PATTERN = joinPatterns(
   /\bdriving ?range|(practice|mega|ultimate) ?range|^the range\b/,
-  /\b(putting|pitching|chipping (green|area))\b|ubungs|kurzspielbereich|oefen|cvicn|strzelnica/,
+  /\b(putting|pitching|chipping (green|area))\b|ubungs|kurzspielbereich|oefen|harjoittelu|cvicn|strzelnica/,
   /\b(practicas?|pratica|praticas)\b|^(le |nouveau |golf )?practice\b|\bpractice (area|tee|ground)/,
   /練習場|练习场/,
 );
 /** Many such facilities do have a course, so these words need other evidence. */
 const POSSIBLE_PRACTICE_PATTERN = joinPatterns(
-  /\bgolf(ing)? range\b|\bpractice\b|\b(learning|training|development|performance)\b/,
+  /\bgolf(ing)? range\b|\bpractice\b|\b(learning|training|development|performance|fun center|sports bar)\b/,
   /a[ck]ad[ae]m(y|ie|ia|i)\b|\bgolf ?(school|schule|educatif|eskola)|\b(escuela|ecole|scuola|skola)\b/,
 );
 const CLOSED_PATTERN = joinPatterns(
@@ -35,7 +35,7 @@ const CLOSED_PATTERN = joinPatterns(
 /** These are also ordinary words or place names, so they count only as a remark in brackets. */
 const CLOSED_REMARK_PATTERN = /[([]\s*(cerrado|ferm[ée]|chiuso|encerrado)( \S+)?\s*[)\]]/i;
 const COURSE_PART_PATTERN =
-  /\b(hole|loch|bahn|trou|hoyo|buca) \d+$|^tee ?(box|\d+)$|^(green|fairway) ?\d*$/;
+  /\b(hole|loch|bahn|trou|hoyo|buca) \d+$|^tee ?(box|\d+)$|^(green|fairway) ?\d*$|out of bounds/;
 const COURSE_WORD_PATTERN = /\b(course|pitchputt|par3|links|country)\b|[ck]lub|клуб|\bcampo\b/;
 
 const MIN_HOLE_COUNT = 6;

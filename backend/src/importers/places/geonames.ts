@@ -7,7 +7,8 @@ import { readInputText, resolveInputPath } from '../inputFile.ts';
 export interface GeoNamesTown extends Position {
   id: string;
   name: string;
-  alternateNames: string[];
+  /** Comma-separated. */
+  alternateNames: string;
   featureCode: string;
   countryCode: string;
   /** Such as "ES.51". */
@@ -35,9 +36,6 @@ export interface Gazetteer {
 
 /** Historical, abandoned and destroyed places. */
 const UNINHABITED_FEATURE_CODES = new Set(['PPLH', 'PPLQ', 'PPLW']);
-/** Airport codes and automatic transliterations, which nobody types as a name. */
-const UNUSED_NAME_PATTERN = /^[A-Z]{3}$|^[a-z][a-z' -]*$|^$/;
-const MAX_NAME_LENGTH = 100;
 
 type GetCell = (index: number) => string;
 
@@ -73,9 +71,7 @@ export async function readTowns(filePath: string): Promise<GeoNamesTown[]> {
   const towns = await readRows(filePath, 18, (getCell) => ({
     id: getCell(0),
     name: getCell(1),
-    alternateNames: getCell(3)
-      .split(',')
-      .filter((name) => name.length <= MAX_NAME_LENGTH && !UNUSED_NAME_PATTERN.test(name)),
+    alternateNames: getCell(3),
     ...parsePosition(getCell(4), getCell(5)),
     featureCode: getCell(7),
     countryCode: getCell(8),

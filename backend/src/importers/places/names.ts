@@ -1,4 +1,5 @@
 import { getCountryName } from '../../db/countries.ts';
+import type { GeoNamesTown } from './geonames.ts';
 
 const DIVISION_WORDS =
   'prov[ií]nc(?:e|ia|ie)|citt[aà] metropolitana|metropolitan city|d[eé]parte?ment|departamento|' +
@@ -12,6 +13,9 @@ const DIVISION_PREFIX_PATTERN = new RegExp(
 const DIVISION_SUFFIX_PATTERN = / (?:province|department|kommune?|municipality|council|İlçesi)$/iu;
 const ADJECTIVE_PATTERN =
   /^(federal|nacional|capital|central|especial|((north|south|east|west)(ern)?[ -]?)+)$/i;
+/** Airport codes and automatic transliterations, which nobody types as a name. */
+const UNUSED_NAME_PATTERN = /^[A-Z]{3}$|^[a-z][a-z' -]*$|^$/;
+const MAX_NAME_LENGTH = 100;
 
 /** Names in common use that CLDR lacks. */
 const COUNTRY_ALIASES: Record<string, string> = {
@@ -35,6 +39,15 @@ const ABBREVIATIONS: [string, string][] = [
 export function removeDivisionWords(name: string): string {
   const bareName = name.replace(DIVISION_PREFIX_PATTERN, '').replace(DIVISION_SUFFIX_PATTERN, '');
   return ADJECTIVE_PATTERN.test(bareName) ? name : bareName;
+}
+
+export function listAlternateNames({ name, alternateNames }: GeoNamesTown): string[] {
+  return alternateNames
+    .split(',')
+    .filter(
+      (other) =>
+        other !== name && other.length <= MAX_NAME_LENGTH && !UNUSED_NAME_PATTERN.test(other),
+    );
 }
 
 /** "Saint Andrews" gives "St Andrews", and "St. Louis" gives "Saint Louis". */

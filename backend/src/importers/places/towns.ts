@@ -1,10 +1,11 @@
 import type { ImportedPlace } from '../../db/placeWrites.ts';
-import { groupBy, listDistinct } from '../collections.ts';
+import { groupBy } from '../collections.ts';
 import { foldName } from '../text.ts';
 import type { GeoNamesTown } from './geonames.ts';
 import {
   getCountryNames,
   getRegionAbbreviation,
+  listAlternateNames,
   listSpellings,
   removeDivisionWords,
 } from './names.ts';
@@ -81,7 +82,7 @@ function toTownPlace(town: GeoNamesTown, divisions: Map<string, Division>): Draf
     regionCode,
     areaNames: `${subregion} ${region} ${abbreviation} ${getCountryNames(town.countryCode)}`,
     spellings: listSpellings(town.name),
-    alternateNames: town.alternateNames.filter((name) => name !== town.name),
+    alternateNames: listAlternateNames(town),
   };
 }
 
@@ -105,7 +106,7 @@ function toDivisionPlaces(code: string, name: string, seat: DraftPlace): DraftPl
       population: Math.floor(seat.population / (isProvince ? 2 : 20)),
       courseProvince: null,
       spellings: listSpellings(name),
-      alternateNames: isNamedAfterSeat ? listDistinct(seat.alternateNames) : [],
+      alternateNames: isNamedAfterSeat ? seat.alternateNames : [],
     },
   ];
 }

@@ -10,7 +10,7 @@ export const COORDINATE_COLUMNS = {
 
 /** No number in a course file reaches 1,000, so a comma is always the decimal mark. */
 export function parseDecimal(text: string): number | undefined {
-  const decimal = text.replace('−', '-').replace(',', '.').replace(/\s*°$/, '');
+  const decimal = text.normalize('NFKC').replace('−', '-').replace(',', '.').replace(/\s*°$/, '');
   return /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(decimal) ? Number(decimal) : undefined;
 }
 

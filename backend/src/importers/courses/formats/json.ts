@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { OPENSTREETMAP_CREDIT } from '../../credits.ts';
 import type { Position } from '../../geometry.ts';
 import { ImportError } from '../../importError.ts';
+import { assertRowCount } from '../../inputFile.ts';
 import { skipRow, type CourseFile, type ParsedRow } from '../types.ts';
 import { getExtent } from './extent.ts';
 import { convertTags } from './osmTags.ts';
@@ -101,6 +102,7 @@ function parseJson(text: string): unknown {
 export function parseCourseJson(text: string): CourseFile {
   const json = parseJson(text);
   const { type, features, elements, remark } = documentSchema.safeParse(json).data ?? {};
+  assertRowCount((elements ?? features ?? []).length);
   if (elements) {
     // Overpass reports a timeout with status 200 and a partial list.
     if (remark?.includes('error')) throw new ImportError(`Overpass failed: ${remark}`);
