@@ -7,6 +7,9 @@ export const freshDurationMs = 2 * msPerMinute;
 /** Data older than this is hidden, not shown as current, while its refetch is in progress. */
 export const displayDurationMs = 15 * msPerMinute;
 
+/** Data older than this is not shown, even while disconnected. */
+export const offlineDurationMs = 24 * 60 * msPerMinute;
+
 /** One course's tee times for one date. */
 export interface TeeSheet {
   teeTimes: TeeTime[];
@@ -27,13 +30,15 @@ export type Availability = { status: 'loaded'; sheet: TeeSheet } | { status: 'lo
 
 export interface AvailabilityContext {
   nowMs: number;
-  /** True while the phone is offline or the server is unreachable, when any sheet is shown. */
+  /** True while the phone is offline or the server is unreachable, when a stale sheet is shown. */
   isDisconnected: boolean;
 }
 
 export function isFresh(entry: AvailabilityEntry | undefined, nowMs: number): boolean {
   if (!entry?.sheet || entry.hasFailed) return false;
-  return nowMs - entry.sheet.receivedAtMs < freshDurationMs;
+  // The age is negative after the phone's clock has been set back.
+  const ageMs = nowMs - entry.sheet.receivedAtMs;
+  return ageMs >= 0 && ageMs < freshDurationMs;
 }
 
 export function getAvailability(
@@ -41,7 +46,10 @@ export function getAvailability(
   { nowMs, isDisconnected }: AvailabilityContext,
 ): Availability {
   const sheet = entry?.sheet;
-  if (isDisconnected) return sheet ? { status: 'loaded', sheet } : { status: 'failed' };
+  if (isDisconnected) {
+    const isUsable = sheet && nowMs - sheet.fetchedAtMs < offlineDurationMs;
+    return isUsable ? { status: 'loaded', sheet } : { status: 'failed' };
+  }
 
   const isPending = Boolean(entry?.pendingRequestCount);
   if (entry?.hasFailed) return { status: isPending ? 'loading' : 'failed' };

@@ -1,9 +1,13 @@
 import { DateTime, IANAZone } from 'luxon';
+import { z } from 'zod';
 
 /** A search covers today and this many following days. */
 const maxDaysAhead = 14;
 
 export const msPerMinute = 60_000;
+
+/** The functions here throw on a time zone that the phone does not know. */
+export const timeZoneSchema = z.string().refine((name) => IANAZone.create(name).isValid);
 
 function parseDate(date: string): DateTime {
   return DateTime.fromISO(date, { zone: 'utc' });

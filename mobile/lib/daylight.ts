@@ -1,6 +1,6 @@
 import { getTimes } from 'suncalc';
 import type { Course, CourseType } from '@/api/generated';
-import { getNoonMs, getUtcOffsetMinutes, msPerMinute } from './dates';
+import { getNoonMs, msPerMinute } from './dates';
 import { getStartMs, type Slot } from './slots';
 
 export type Daylight = { kind: 'sunset'; sunsetMs: number } | { kind: 'polarDay' | 'polarNight' };
@@ -16,9 +16,8 @@ const checkInMinutes = 30;
 const estimateStepMs = 5 * msPerMinute;
 
 export function getDaylight(course: Course, date: string): Daylight {
-  const noonMs = getNoonMs(date, course.timezone);
-  const utcOffsetMinutes = getUtcOffsetMinutes(noonMs, course.timezone);
-  const times = getTimes(new Date(noonMs), course.lat, course.lng, 0, utcOffsetMinutes);
+  // Without a UTC offset this is the solar day, whose sunset can be after midnight.
+  const times = getTimes(new Date(getNoonMs(date, course.timezone)), course.lat, course.lng);
   if (times.sunset) return { kind: 'sunset', sunsetMs: times.sunset.getTime() };
   return { kind: times.alwaysDown ? 'polarNight' : 'polarDay' };
 }

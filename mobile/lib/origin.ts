@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import type { Coordinates } from '@/services/types';
+import { timeZoneSchema } from './dates';
 
 export const namedPlaceSchema = z.object({
   label: z.string(),
   lat: z.number(),
   lng: z.number(),
-  timezone: z.string(),
+  timezone: timeZoneSchema,
 });
 
 /** The label of a `device` origin is empty. */

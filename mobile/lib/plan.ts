@@ -1,3 +1,4 @@
+import { pickComparableRounds } from './prices';
 import type { CourseMatches } from './results';
 
 export const defaultPlanDayCount = 5;
@@ -8,8 +9,8 @@ export interface PlanDay extends CourseMatches {
 }
 
 /**
- * Finds the first date with the lowest price for the longest round on offer. Null when the days do
- * not differ in that price, or while one is still loading.
+ * Finds the first date with the lowest price for one round length. Null when the days do not
+ * differ in that price, or while one is still loading.
  */
 export function findCheapestDate(days: PlanDay[]): string | null {
   if (days.some((day) => day.status === 'loading')) return null;
@@ -17,8 +18,7 @@ export function findCheapestDate(days: PlanDay[]): string | null {
   const prices = days.flatMap(({ date, lowestPrice }) =>
     lowestPrice ? [{ ...lowestPrice, date }] : [],
   );
-  const longestHoles = Math.max(...prices.map((price) => price.holes));
-  const comparablePrices = prices.filter((price) => price.holes === longestHoles);
+  const comparablePrices = pickComparableRounds(prices);
   const amounts = comparablePrices.map((price) => price.amount);
   if (new Set(amounts).size < 2) return null;
   return comparablePrices.find((price) => price.amount === Math.min(...amounts))?.date ?? null;

@@ -1,5 +1,4 @@
 import type { TeeTime } from '@/api/generated';
-import type { Filters } from './filters';
 
 export interface Money {
   amount: number;
@@ -15,16 +14,20 @@ export function getPrice({ pricePerPlayer, currency, holes }: TeeTime): RoundPri
   return pricePerPlayer === null ? null : { amount: pricePerPlayer, currency, holes };
 }
 
-export function getComparedHoles(filters: Pick<Filters, 'holes'>): number {
-  return filters.holes ?? 18;
+/** Orders 18 holes first, then the other round lengths from the longest. */
+export function compareRoundLengths(firstHoles: number, secondHoles: number): number {
+  return Number(secondHoles === 18) - Number(firstHoles === 18) || secondHoles - firstHoles;
 }
 
-/** Finds the lowest price of one course's longest round among `teeTimes`. */
+/** Keeps the rounds whose length is first by `compareRoundLengths`. */
+export function pickComparableRounds<Round extends { holes: number }>(rounds: Round[]): Round[] {
+  const [comparedHoles] = rounds.map((round) => round.holes).sort(compareRoundLengths);
+  return rounds.filter((round) => round.holes === comparedHoles);
+}
+
+/** Finds the lowest price among one course's `teeTimes` of one round length. */
 export function findLowestPrice(teeTimes: TeeTime[]): RoundPrice | null {
-  const longestHoles = Math.max(...teeTimes.map((teeTime) => teeTime.holes));
-  const prices = teeTimes
-    .filter((teeTime) => teeTime.holes === longestHoles)
-    .flatMap((teeTime) => getPrice(teeTime) ?? []);
+  const prices = pickComparableRounds(teeTimes).flatMap((teeTime) => getPrice(teeTime) ?? []);
   return prices.sort((first, second) => first.amount - second.amount)[0] ?? null;
 }
 

@@ -1,3 +1,4 @@
+import { compareRoundLengths } from './prices';
 import type { ResultItem, ResultStatus } from './results';
 import { getStartMs } from './slots';
 
@@ -30,7 +31,7 @@ function createPriceComparator(currencies: string[]): Comparator {
   return ({ lowestPrice: first }, { lowestPrice: second }) => {
     if (!first || !second) return Number(!first) - Number(!second);
     return (
-      second.holes - first.holes ||
+      compareRoundLengths(first.holes, second.holes) ||
       currencies.indexOf(first.currency) - currencies.indexOf(second.currency) ||
       first.amount - second.amount
     );

@@ -1,12 +1,11 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { displayDurationMs } from '@/lib/availability';
+import { displayDurationMs, offlineDurationMs } from '@/lib/availability';
 import { isTodayOver } from '@/lib/noMatch';
 import type { Money } from '@/lib/prices';
 import { buildResultItem, isLive, type MatchCriteria, type ResultItem } from '@/lib/results';
 import { sortResults } from '@/lib/sorting';
 import { getAvailabilityKey } from '../slices/availability';
 import type { LoadedSearch } from '../slices/results';
-import { savedResultsDurationMs } from '../storage/savedResults';
 import type { RootState } from '../types';
 import { selectDatedFilters, selectIsSearchAreaLoaded, selectNowMs } from './search';
 
@@ -26,7 +25,7 @@ export function selectShownSearch(state: RootState): LoadedSearch | null {
   const { search, status, isRestored } = state.results;
   if (!search) return null;
   const ageMs = selectNowMs(state) - search.loadedAtMs;
-  if (selectIsDisconnected(state)) return ageMs < savedResultsDurationMs ? search : null;
+  if (selectIsDisconnected(state)) return ageMs < offlineDurationMs ? search : null;
 
   const isOutdated = status === 'loading' && (isRestored || ageMs > displayDurationMs);
   return selectIsSearchAreaLoaded(state) && !isOutdated ? search : null;

@@ -1,12 +1,10 @@
-import { msPerMinute } from '@/lib/dates';
+import { offlineDurationMs } from '@/lib/availability';
 import type { Services } from '@/services/types';
 import { selectAvailabilityEntry } from '../slices/availability';
 import { savedResultsRestored } from '../slices/results';
 import type { AppThunk, RootState } from '../types';
 import { savedResultsSchema, type SavedResults } from './savedResultsSchema';
 import { getStorageKey, parseStoredText, writeStoredValue } from './storedValues';
-
-export const savedResultsDurationMs = 24 * 60 * msPerMinute;
 
 const storageName = 'savedResults';
 
@@ -54,6 +52,6 @@ export function restoreSavedResults(): AppThunk {
     if (!data || getState().results.search) return;
 
     const ageMs = services.clock.getNowMs() - data.search.loadedAtMs;
-    if (ageMs < savedResultsDurationMs) dispatch(savedResultsRestored(data));
+    if (ageMs < offlineDurationMs) dispatch(savedResultsRestored(data));
   };
 }

@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
+import fc from 'fast-check';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -20,3 +21,5 @@ jest.mock(
 
 // A passing query returns at once; the timeout only has to outlast a loaded machine.
 configure({ asyncUtilTimeout: 20_000 });
+
+fc.configureGlobal({ seed: 20270114 });

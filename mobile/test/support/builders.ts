@@ -1,0 +1,55 @@
+import type { Course } from '@/api/generated';
+import { createDefaultFilters, type DatedFilters } from '@/lib/filters';
+import { createLocalization } from '@/lib/localization';
+import { createManualOrigin } from '@/lib/origin';
+import { buildResultItem, type ResultItem } from '@/lib/results';
+import type { LocalePreferences } from '@/services/types';
+import { DEFAULT_NOW_MS, defaultPhoneState } from '../../../dev/fakes/phoneState';
+import { courses, createCourse, createTeeTimes, places, type Slot } from '../stubApi/fixtures';
+
+export const nowMs = DEFAULT_NOW_MS;
+export const today = '2027-01-14';
+export const tomorrow = '2027-01-15';
+export const minuteMs = 60_000;
+export const hourMs = 60 * minuteMs;
+
+export function buildOrigin(place = places.marbella) {
+  return createManualOrigin({ ...place, label: place.name });
+}
+
+export function buildFilters(changes: Partial<DatedFilters> = {}): DatedFilters {
+  const defaults = createDefaultFilters({ defaultPlayers: 2, defaultRadiusKm: 25 });
+  return { ...defaults, date: today, ...changes };
+}
+
+export function buildTeeTimes(slots: Slot[], course: Course = courses.golfSur, date = today) {
+  return createTeeTimes(course, date, nowMs, slots);
+}
+
+export function buildTeeTime(...slot: Slot) {
+  return buildTeeTimes([slot])[0];
+}
+
+export function buildLocalization(preferences: Partial<LocalePreferences> = {}) {
+  return createLocalization({ ...defaultPhoneState, ...preferences }, null, 'Europe/Madrid');
+}
+
+/** `availability` is the day's tee sheet, or the reason that there is none. */
+export function buildItem(
+  name: string,
+  meters: number,
+  availability: Slot[] | 'contactOnly' | 'loading' | 'failed',
+  criteria = { filters: buildFilters(), nowMs },
+): ResultItem {
+  const availabilityMode = availability === 'contactOnly' ? 'contactOnly' : 'live';
+  const course = createCourse({ id: name, name, lat: 36.5, lng: -4.9, availabilityMode });
+  const sheet = Array.isArray(availability)
+    ? { teeTimes: buildTeeTimes(availability, course), fetchedAtMs: nowMs, receivedAtMs: nowMs }
+    : null;
+  const entry = { sheet, pendingRequestCount: 0, hasFailed: availability === 'failed' };
+  const route = { meters, durationSeconds: 600 };
+  return buildResultItem(course, buildOrigin(), route, entry, {
+    ...criteria,
+    isDisconnected: false,
+  });
+}
