@@ -34,6 +34,8 @@ export async function startServer({
     connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
     query_timeout: DATABASE_TIMEOUT_MS,
     statement_timeout: DATABASE_TIMEOUT_MS,
+    // The server writes only leases, cached tee times and statuses, so no commit waits for the disk.
+    options: '-c synchronous_commit=off',
   });
   const settings = {
     ...defaultAvailabilitySettings,

@@ -1,11 +1,13 @@
 import { DateTime } from 'luxon';
 import { ProblemError } from '../contract/problem.ts';
 import { SEARCH_RANGE_DAYS } from '../contract/requests.ts';
+import { memoize } from '../memoize.ts';
 
 /** Across a time zone border, today at the search origin differs from today at the course. */
 const SLACK_DAYS = 1;
 const NEAR_DATE_CACHE_SECONDS = 120;
 const LATER_DATE_CACHE_SECONDS = 300;
+const MS_PER_MINUTE = 60_000;
 
 /** Inclusive bounds, as YYYY-MM-DD. */
 export interface DateRange {
@@ -13,10 +15,15 @@ export interface DateRange {
   lastDate: string;
 }
 
-function getLocalDate(now: Date, timezone: string, dayOffset: number): string {
-  return DateTime.fromJSDate(now, { zone: timezone })
+// A time zone lookup is slow, and a search makes the same ones for each of its courses.
+const getLocalDateAtMinute = memoize((epochMinute: number, timezone: string, dayOffset: number) =>
+  DateTime.fromMillis(epochMinute * MS_PER_MINUTE, { zone: timezone })
     .plus({ days: dayOffset })
-    .toFormat('yyyy-MM-dd');
+    .toFormat('yyyy-MM-dd'),
+);
+
+function getLocalDate(now: Date, timezone: string, dayOffset: number): string {
+  return getLocalDateAtMinute(Math.floor(now.getTime() / MS_PER_MINUTE), timezone, dayOffset);
 }
 
 export function getCourseDateRange(now: Date, timezone: string): DateRange {

@@ -5,13 +5,8 @@ import { fetchJson } from '../fetchJson.ts';
 import { listPlayerCounts, type Offer } from '../offer.ts';
 import { parseReply, parseRows, rowListSchema } from '../parseReply.ts';
 import { ProviderError } from '../providerError.ts';
-import {
-  countSchema,
-  createStartSchema,
-  holesSchema,
-  labelSchema,
-  priceSchema,
-} from '../replyFields.ts';
+import { countSchema, holesSchema, labelSchema, priceSchema } from '../replyFields.ts';
+import { defineRowSchema } from '../rowSchema.ts';
 import type { TeeTimeRequest } from '../types.ts';
 import { buildUrl } from '../url.ts';
 
@@ -39,6 +34,10 @@ const slotSchema = z.object({
     .nullish(),
 });
 
+const getRowSchema = defineRowSchema((startSchema) =>
+  slotSchema.extend({ starts_at: startSchema }),
+);
+
 async function fetchAllPages(config: Config, request: TeeTimeRequest): Promise<unknown[]> {
   const rows: unknown[] = [];
   for (let page = 1; page <= maxPageCount; page++) {
@@ -62,13 +61,12 @@ function getSideName({ course, hole }: z.infer<typeof slotSchema>): string | nul
 
 async function fetchOffers(config: Config, request: TeeTimeRequest): Promise<Offer[]> {
   const rows = await fetchAllPages(config, request);
-  const rowSchema = slotSchema.extend({ starts_at: createStartSchema(request) });
   const bookingUrl = buildUrl(config.bookingBaseUrl ?? siteUrl, `/club/${config.clubSlug}`, {
     date: request.date,
     step: 'teetimes',
   }).href;
 
-  return parseRows(request, rowSchema, rows).flatMap((slot) =>
+  return parseRows(request, getRowSchema(request), rows).flatMap((slot) =>
     slot.course.bookable_holes.map((holes) => ({
       start: slot.starts_at,
       holes,

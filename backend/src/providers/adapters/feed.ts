@@ -4,13 +4,8 @@ import { defineAdapter } from '../defineAdapter.ts';
 import { fetchJson } from '../fetchJson.ts';
 import { listPlayerCounts, type Offer } from '../offer.ts';
 import { parseReply, parseRows, rowListSchema } from '../parseReply.ts';
-import {
-  countSchema,
-  createStartSchema,
-  holesSchema,
-  labelSchema,
-  priceSchema,
-} from '../replyFields.ts';
+import { countSchema, holesSchema, labelSchema, priceSchema } from '../replyFields.ts';
+import { defineRowSchema } from '../rowSchema.ts';
 import type { TeeTimeRequest } from '../types.ts';
 import { buildUrl } from '../url.ts';
 
@@ -33,6 +28,8 @@ const slotSchema = z.object({
     .catch(null),
 });
 
+const getRowSchema = defineRowSchema((startSchema) => slotSchema.extend({ startsAt: startSchema }));
+
 function buildFeedUrl(config: Config, date: string): URL {
   const url = new URL(config.url.replaceAll('{date}', date));
   return config.baseUrl ? buildUrl(config.baseUrl, url.pathname + url.search) : url;
@@ -40,9 +37,8 @@ function buildFeedUrl(config: Config, date: string): URL {
 
 async function fetchOffers(config: Config, request: TeeTimeRequest): Promise<Offer[]> {
   const body = await fetchJson(request, { url: buildFeedUrl(config, request.date) });
-  const rowSchema = slotSchema.extend({ startsAt: createStartSchema(request) });
 
-  return parseRows(request, rowSchema, parseReply(rowListSchema, body)).map((slot) => ({
+  return parseRows(request, getRowSchema(request), parseReply(rowListSchema, body)).map((slot) => ({
     start: slot.startsAt,
     holes: slot.holes,
     sideName: slot.sideName,

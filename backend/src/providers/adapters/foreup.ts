@@ -4,13 +4,8 @@ import type { ProviderEnvironment } from '../credentials.ts';
 import { defineAdapter } from '../defineAdapter.ts';
 import { listPlayerCounts, type Offer } from '../offer.ts';
 import { parseReply, parseRows, rowListSchema } from '../parseReply.ts';
-import {
-  countSchema,
-  createStartSchema,
-  holesSchema,
-  labelSchema,
-  priceSchema,
-} from '../replyFields.ts';
+import { countSchema, holesSchema, labelSchema, priceSchema } from '../replyFields.ts';
+import { defineRowSchema } from '../rowSchema.ts';
 import type { Adapter, TeeTimeRequest } from '../types.ts';
 import { buildUrl } from '../url.ts';
 import { ForeupSession } from './foreupSession.ts';
@@ -32,6 +27,12 @@ const slotSchema = z.object({
   allowedGroupSizes: groupSizesSchema,
 });
 
+const getRowSchema = defineRowSchema((startSchema) =>
+  z.object({
+    attributes: slotSchema.extend({ time: startSchema }),
+  }),
+);
+
 async function fetchOffersOfLength(
   session: ForeupSession,
   config: Config,
@@ -49,12 +50,9 @@ async function fetchOffersOfLength(
     bookingClassId: config.bookingClassId,
   });
   const { data } = parseReply(replySchema, await session.fetchJson(request, baseUrl, url));
-  const rowSchema = z.object({
-    attributes: slotSchema.extend({ time: createStartSchema(request) }),
-  });
   const buildBookingUrl = createBookingUrlBuilder(config, config.teesheetId, request.date);
 
-  return parseRows(request, rowSchema, data).map(({ attributes: slot }) => ({
+  return parseRows(request, getRowSchema(request), data).map(({ attributes: slot }) => ({
     start: slot.time,
     holes: slot.holes,
     sideName: slot.scheduleSideName,

@@ -5,13 +5,8 @@ import { fetchJson } from '../fetchJson.ts';
 import { listPlayerCounts, type Offer } from '../offer.ts';
 import { parseReply, parseRows, rowListSchema } from '../parseReply.ts';
 import { ProviderError } from '../providerError.ts';
-import {
-  countSchema,
-  createStartSchema,
-  holesSchema,
-  labelSchema,
-  priceSchema,
-} from '../replyFields.ts';
+import { countSchema, holesSchema, labelSchema, priceSchema } from '../replyFields.ts';
+import { defineRowSchema } from '../rowSchema.ts';
 import type { TeeTimeRequest } from '../types.ts';
 import { buildUrl } from '../url.ts';
 import {
@@ -37,6 +32,8 @@ const slotSchema = z.object({
   minimum_players: countSchema.nullish(),
   allowed_group_sizes: groupSizesSchema,
 });
+
+const getRowSchema = defineRowSchema((startSchema) => slotSchema.extend({ time: startSchema }));
 
 type Round = Pick<Offer, 'holes' | 'spotsOpen' | 'price'>;
 
@@ -69,20 +66,20 @@ async function fetchOffers(config: Config, request: TeeTimeRequest): Promise<Off
       'foreUP returned false: the tee sheet is closed, or scheduleId or bookingClassId is wrong.',
     );
   }
-  const rowSchema = slotSchema.extend({ time: createStartSchema(request) });
   const buildBookingUrl = createBookingUrlBuilder(config, config.scheduleId, request.date);
 
-  return parseRows(request, rowSchema, parseReply(rowListSchema, body)).flatMap((slot) =>
-    listRounds(slot).map((round) => ({
-      ...round,
-      start: slot.time,
-      sideName: slot.teesheet_side_name,
-      playerCounts: listPlayerCounts({
-        min: slot.minimum_players,
-        allowed: slot.allowed_group_sizes,
-      }),
-      bookingUrl: buildBookingUrl(round.holes),
-    })),
+  return parseRows(request, getRowSchema(request), parseReply(rowListSchema, body)).flatMap(
+    (slot) =>
+      listRounds(slot).map((round) => ({
+        ...round,
+        start: slot.time,
+        sideName: slot.teesheet_side_name,
+        playerCounts: listPlayerCounts({
+          min: slot.minimum_players,
+          allowed: slot.allowed_group_sizes,
+        }),
+        bookingUrl: buildBookingUrl(round.holes),
+      })),
   );
 }
 

@@ -1,5 +1,6 @@
 import { DateTime } from 'luxon';
 import { z } from 'zod';
+import { memoize } from '../../memoize.ts';
 import { numericIdSchema, urlOverrideFields } from '../configFields.ts';
 import { countSchema } from '../replyFields.ts';
 import { buildUrl } from '../url.ts';
@@ -30,11 +31,13 @@ export function createBookingUrlBuilder(
 ): (holes: number) => string {
   const path = `/index.php/booking/${config.courseId}/${scheduleId}#/teetimes`;
   const date = formatForeupDate(isoDate);
-  return (holes) =>
-    buildUrl(config.bookingBaseUrl ?? foreupSiteUrl, path, {
-      date,
-      holes,
-      schedule_id: scheduleId,
-      booking_class_id: config.bookingClassId,
-    }).href;
+  return memoize(
+    (holes: number) =>
+      buildUrl(config.bookingBaseUrl ?? foreupSiteUrl, path, {
+        date,
+        holes,
+        schedule_id: scheduleId,
+        booking_class_id: config.bookingClassId,
+      }).href,
+  );
 }

@@ -5,7 +5,7 @@ import { defineAdapter } from '../defineAdapter.ts';
 import { fetchJson } from '../fetchJson.ts';
 import { allPlayerCounts, type Offer } from '../offer.ts';
 import { parseReply, parseRows, rowListSchema } from '../parseReply.ts';
-import { createStartSchema } from '../replyFields.ts';
+import { defineRowSchema } from '../rowSchema.ts';
 import type { Adapter, TeeTimeRequest } from '../types.ts';
 import { buildUrl } from '../url.ts';
 import {
@@ -23,18 +23,16 @@ function buildAuthorization(environment: ProviderEnvironment): string {
   return `Basic ${Buffer.from(`${user}:${password}`).toString('base64')}`;
 }
 
-/** A documented, flat row has no open-spots field: it shows only that `playerCount` players fit. */
-function createRowSchema(request: TeeTimeRequest, playerCount: number): z.ZodType<Slot> {
-  const startSchema = createStartSchema(request);
+const getRowSchema = defineRowSchema((startSchema) => {
   const nestedRowSchema = slotSchema.extend({ date: startSchema });
   const flatRowSchema = rateSchema
     .extend({ start: startSchema, types: z.never().optional() })
-    .transform((rate) => ({ date: rate.start, slots: playerCount, types: [rate] }));
+    .transform((rate) => ({ date: rate.start, slots: null, types: [rate] }));
   return z.union(
     [flatRowSchema, nestedRowSchema],
     'expected a rate with start and price, or a slot with date, slots and types',
   );
-}
+});
 
 async function fetchOffersForParty(
   authorization: string,
@@ -54,7 +52,11 @@ async function fetchOffersForParty(
     headers: { authorization },
   });
   const rows = parseReply(rowListSchema, body);
-  const slots = parseRows(request, createRowSchema(request, playerCount), rows);
+  // A documented, flat row has no open-spots field: it shows only that `playerCount` players fit.
+  const slots = parseRows(request, getRowSchema(request), rows).map((row): Slot => ({
+    ...row,
+    slots: row.slots ?? playerCount,
+  }));
   return convertSlots(slots, config, request.date).map((offer) => ({
     ...offer,
     playerCounts: offer.playerCounts.filter((count) => count === playerCount),

@@ -3,7 +3,7 @@ import { defineAdapter } from '../defineAdapter.ts';
 import { fetchJson } from '../fetchJson.ts';
 import type { Offer } from '../offer.ts';
 import { parseReply, parseRows, rowListSchema } from '../parseReply.ts';
-import { createStartSchema } from '../replyFields.ts';
+import { defineRowSchema } from '../rowSchema.ts';
 import type { TeeTimeRequest } from '../types.ts';
 import { buildUrl } from '../url.ts';
 import {
@@ -23,6 +23,8 @@ const replySchema = z.object({
   availability: z.union([rowListSchema, noTimesSchema], 'expected an array or {nextDate}'),
 });
 
+const getRowSchema = defineRowSchema((startSchema) => slotSchema.extend({ date: startSchema }));
+
 async function fetchOffers(config: GolfmanagerConfig, request: TeeTimeRequest): Promise<Offer[]> {
   const body = await fetchJson(request, {
     url: buildUrl(config.baseUrl ?? getTenantUrl(config), '/ebookings/searchAvailability.api', {
@@ -31,8 +33,11 @@ async function fetchOffers(config: GolfmanagerConfig, request: TeeTimeRequest): 
       idResourceType: config.idResourceType,
     }),
   });
-  const rowSchema = slotSchema.extend({ date: createStartSchema(request) });
-  const slots = parseRows(request, rowSchema, parseReply(replySchema, body).availability);
+  const slots = parseRows(
+    request,
+    getRowSchema(request),
+    parseReply(replySchema, body).availability,
+  );
   return convertSlots(slots, config, request.date);
 }
 

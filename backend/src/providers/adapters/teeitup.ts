@@ -1,16 +1,12 @@
 import { z } from 'zod';
+import { memoize } from '../../memoize.ts';
 import { numericIdSchema, slugSchema, urlOverrideFields } from '../configFields.ts';
 import { defineAdapter } from '../defineAdapter.ts';
 import { fetchJson } from '../fetchJson.ts';
 import { listPlayerCounts, type Offer } from '../offer.ts';
 import { parseReply, parseRows, rowListSchema } from '../parseReply.ts';
-import {
-  countSchema,
-  createStartSchema,
-  holesSchema,
-  labelSchema,
-  priceSchema,
-} from '../replyFields.ts';
+import { countSchema, holesSchema, labelSchema, priceSchema } from '../replyFields.ts';
+import { defineRowSchema } from '../rowSchema.ts';
 import type { TeeTimeRequest } from '../types.ts';
 import { buildUrl } from '../url.ts';
 
@@ -41,6 +37,8 @@ const slotSchema = z.object({
   rates: z.array(rateSchema),
 });
 
+const getRowSchema = defineRowSchema((startSchema) => slotSchema.extend({ teetime: startSchema }));
+
 function getPrice(rate: z.infer<typeof rateSchema>): number | null {
   const feesInCents = [
     rate.promotion?.greenFeeWalking ?? rate.greenFeeWalking,
@@ -63,9 +61,9 @@ async function fetchOffers(config: Config, request: TeeTimeRequest): Promise<Off
     headers: { 'x-be-alias': config.alias },
   });
   const rows = parseReply(replySchema, body).flatMap((course) => course.teetimes);
-  const rowSchema = slotSchema.extend({ teetime: createStartSchema(request) });
+  const getBookingUrl = memoize((holes: number) => buildBookingUrl(config, request.date, holes));
 
-  return parseRows(request, rowSchema, rows).flatMap((slot) =>
+  return parseRows(request, getRowSchema(request), rows).flatMap((slot) =>
     slot.rates
       .filter((rate) => !rate.isSimulator)
       .map((rate) => ({
@@ -76,7 +74,7 @@ async function fetchOffers(config: Config, request: TeeTimeRequest): Promise<Off
         price: getPrice(rate),
         spotsOpen: slot.maxPlayers,
         playerCounts: listPlayerCounts({ min: slot.minPlayers, allowed: rate.allowedPlayers }),
-        bookingUrl: buildBookingUrl(config, request.date, rate.holes),
+        bookingUrl: getBookingUrl(rate.holes),
       })),
   );
 }
