@@ -24,7 +24,7 @@ export async function seedPlaces(pool: pg.Pool): Promise<void> {
       .map((town) =>
         town.population >= MIN_POPULATION_FOR_ALTERNATE_NAMES
           ? town
-          : { ...town, alternateNames: '' },
+          : { ...town, alternateNames: [] },
       ),
     divisionNames: new Map(divisions.map(({ code, name }) => [code, name])),
     postalRows: [],

@@ -7,8 +7,7 @@ import { readInputText, resolveInputPath } from '../inputFile.ts';
 export interface GeoNamesTown extends Position {
   id: string;
   name: string;
-  /** Comma-separated. */
-  alternateNames: string;
+  alternateNames: string[];
   featureCode: string;
   countryCode: string;
   /** Such as "ES.51". */
@@ -71,7 +70,7 @@ export async function readTowns(filePath: string): Promise<GeoNamesTown[]> {
   const towns = await readRows(filePath, 18, (getCell) => ({
     id: getCell(0),
     name: getCell(1),
-    alternateNames: getCell(3),
+    alternateNames: getCell(3).split(','),
     ...parsePosition(getCell(4), getCell(5)),
     featureCode: getCell(7),
     countryCode: getCell(8),

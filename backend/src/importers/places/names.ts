@@ -42,12 +42,10 @@ export function removeDivisionWords(name: string): string {
 }
 
 export function listAlternateNames({ name, alternateNames }: GeoNamesTown): string[] {
-  return alternateNames
-    .split(',')
-    .filter(
-      (other) =>
-        other !== name && other.length <= MAX_NAME_LENGTH && !UNUSED_NAME_PATTERN.test(other),
-    );
+  return alternateNames.filter(
+    (other) =>
+      other !== name && other.length <= MAX_NAME_LENGTH && !UNUSED_NAME_PATTERN.test(other),
+  );
 }
 
 /** "Saint Andrews" gives "St Andrews", and "St. Louis" gives "Saint Louis". */
