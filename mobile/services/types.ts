@@ -85,7 +85,7 @@ export interface Services {
     openSystemSettings: () => Promise<void>;
   };
   shareText: (text: string) => Promise<void>;
-  /** Opens the system's event dialog, which needs no calendar permission. */
+  /** Opens the system's event dialog. Only iOS before version 17 asks for a permission first. */
   addCalendarEvent: (event: CalendarEvent) => Promise<void>;
   notifications: {
     /** `channelName` is the name that Android shows in its notification settings. */

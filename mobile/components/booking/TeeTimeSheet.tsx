@@ -8,7 +8,7 @@ import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useCourse } from '@/hooks/useCourse';
 import { useLocalization } from '@/hooks/useLocalization';
 import { teeTimeParamsSchema } from '@/lib/routeParams';
-import type { Slot } from '@/lib/slots';
+import { getSlotKey, type Slot } from '@/lib/slots';
 import { spacing } from '@/theme/tokens';
 import { SlotBooking } from './SlotBooking';
 
@@ -24,7 +24,11 @@ export function TeeTimeSheet(): ReactNode {
   const { data: params } = teeTimeParamsSchema.safeParse(useLocalSearchParams());
   return (
     <Sheet>
-      {params ? <SlotLoader {...params} /> : <CoursePlaceholder problem="notFound" />}
+      {params ? (
+        <SlotLoader key={getSlotKey(params)} {...params} />
+      ) : (
+        <CoursePlaceholder problem="notFound" />
+      )}
       <View style={styles.closeButton}>
         <IconButton icon="close" color="textMuted" label={t('common.close')} onPress={close} />
       </View>

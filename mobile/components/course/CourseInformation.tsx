@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Course } from '@/api/generated';
 import { CourseMap } from '@/components/map/CourseMap';
-import { PinMarker } from '@/components/map/PinMarker';
+import { FlagMarker } from '@/components/map/PinMarker';
 import { Card } from '@/components/ui/Card';
 import { Grid, useColumnCount } from '@/components/ui/Grid';
 import type { IconName } from '@/components/ui/Icon';
@@ -11,7 +11,7 @@ import { ListRow, RowGroup } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch } from '@/hooks/useStore';
-import { describeTown, joinText } from '@/lib/descriptions';
+import { describeAddress } from '@/lib/addresses';
 import type { MapPin } from '@/services/types';
 import { openDirections } from '@/store/handOffs';
 
@@ -34,7 +34,7 @@ export function CourseLocation({ course }: { course: Course }): ReactNode {
   const dispatch = useAppDispatch();
   const { t } = useLocalization();
   const { id, lat, lng, name } = course;
-  const content = <PinMarker isSelected />;
+  const content = <FlagMarker />;
   const pin: MapPin = {
     id,
     lat,
@@ -52,7 +52,7 @@ export function CourseLocation({ course }: { course: Course }): ReactNode {
         <ListRow
           icon="navigate-outline"
           title={t('contact.buttons.walkIn')}
-          subtitle={joinText([course.address, describeTown(course)], ', ')}
+          subtitle={describeAddress(course)}
           trailingIcon="open-outline"
           onPress={() => void dispatch(openDirections(course))}
         />

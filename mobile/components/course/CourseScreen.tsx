@@ -41,7 +41,7 @@ export function CourseScreen(): ReactNode {
       </Row>
       <ScrollBody>
         {course ? (
-          <CourseDetails key={course.id} course={course} initialDate={date} />
+          <CourseDetails key={`${course.id}/${date}`} course={course} initialDate={date} />
         ) : (
           <CoursePlaceholder problem={problem} onRetry={retry} />
         )}

@@ -29,7 +29,7 @@ function AlertRow({ alert }: { alert: Alert }): ReactNode {
 
   function open(): void {
     if (target.kind === 'course') {
-      router.push(buildCoursePath(target.courseId, filters.date));
+      router.navigate(buildCoursePath(target.courseId, filters.date));
       return;
     }
     dispatch(originChosen(createManualOrigin({ ...target, label: place })));

@@ -21,15 +21,25 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { clampSearchDate } from '@/lib/dates';
 import { buildCoursePath } from '@/lib/links';
 import { removeFavorite } from '@/store/collections';
+import { selectSearchDate } from '@/store/selectors/search';
 import type { FavoriteCourse } from '@/store/storage/schemas';
 
 /** "Today" is today at the course, which can be in another time zone than the search. */
 function NextTimes({ course }: { course: Course }): ReactNode {
   const searchFilters = useAppSelector((state) => state.search.filters);
+  const searchDate = useAppSelector(selectSearchDate);
+  const { formatShortDate } = useLocalization();
   const today = useCourseToday(course);
   const filters = { ...searchFilters, date: clampSearchDate(searchFilters.date, today) };
   const matches = useCourseDay(course, filters);
-  return <CardAvailability course={course} matches={matches} filters={filters} />;
+  return (
+    <>
+      {filters.date !== searchDate && (
+        <IconText icon="calendar-outline" text={formatShortDate(filters.date)} />
+      )}
+      <CardAvailability course={course} matches={matches} filters={filters} />
+    </>
+  );
 }
 
 export function FavoriteRow({ favorite }: { favorite: FavoriteCourse }): ReactNode {
@@ -38,7 +48,7 @@ export function FavoriteRow({ favorite }: { favorite: FavoriteCourse }): ReactNo
   const { t } = useLocalization();
   const { courseId, name } = favorite;
   const { course, problem, retry } = useCourse(courseId);
-  const openCourse = (): void => router.push(buildCoursePath(courseId));
+  const openCourse = (): void => router.navigate(buildCoursePath(courseId));
 
   return (
     <RowGroup>

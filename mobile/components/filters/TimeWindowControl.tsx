@@ -41,7 +41,7 @@ function TimeStepper({ title, time, min, max, onChange }: TimeStepperProps): Rea
           onPress={() => onChange(addMinutes(time, -timeStepMinutes))}
         />
         <Fill>
-          <Text variant="time" aria-live="polite" isCentered>
+          <Text variant="bodyStrong" aria-live="polite" isCentered>
             {formatTime(time)}
           </Text>
         </Fill>
@@ -68,7 +68,7 @@ export function TimeWindowControl({
   onChange,
 }: TimeWindowControlProps): ReactNode {
   const { t } = useLocalization();
-  const columnCount = useColumnCount(168, 2);
+  const columnCount = useColumnCount(164, 2);
   return (
     <Section title={t('filters.time')}>
       <Row wraps>

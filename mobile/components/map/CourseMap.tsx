@@ -11,6 +11,7 @@ import type { MapViewProps } from '@/services/types';
 import { openWebPage } from '@/store/handOffs';
 import { createThemedStyles, useThemeScheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
+import { maxMapFontScale } from './PinMarker';
 
 /** Mapbox's terms require these three links on every map. */
 const attributions = [
@@ -36,7 +37,7 @@ function Attribution(): ReactNode {
           <Text
             variant="caption"
             color="textMuted"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={maxMapFontScale}
             style={styles.linkText}
           >
             {t(key)}

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -56,9 +56,14 @@ export function PlacePickerScreen(): ReactNode {
     onPress: () => void dispatch(openSystemSettings()),
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    // The scroll view avoids the keyboard on iOS, and this view does on Android.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.container}
+    >
       <Screen>
-        <ScrollBody>
+        <ScrollBody automaticallyAdjustKeyboardInsets>
           <Column gap="md">
             <TitleRow title={t('places.title')}>
               <Button variant="plain" title={t('common.cancel')} onPress={close} />

@@ -85,8 +85,8 @@ export function PlaceRow({
     <>
       {isRenamable && (
         <IconButton
-          icon="pencil-outline"
-          size={18}
+          icon="create-outline"
+          size={20}
           color="textMuted"
           label={t('places.rename', values)}
           onPress={() => setIsEditing(!isEditing)}

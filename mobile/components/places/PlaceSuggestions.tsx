@@ -43,7 +43,7 @@ function SuggestionRow({
   const subtitle = joinText([t(`places.kinds.${kind}`), area]);
 
   if (kind === 'course') {
-    const openCourse = (): void => router.push(buildCoursePath(id));
+    const openCourse = (): void => router.navigate(buildCoursePath(id));
     return (
       <ListRow
         icon={kindIcons[kind]}

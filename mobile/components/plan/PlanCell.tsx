@@ -53,7 +53,7 @@ export function PlanCell({ course, day, isCheapest, layoutKind }: PlanCellProps)
       isRaised
       isHighlighted={isCheapest}
       label={label}
-      onPress={() => router.push(buildCoursePath(course.id, date))}
+      onPress={() => router.navigate(buildCoursePath(course.id, date))}
       style={!isList && styles.cell}
     >
       {layoutKind !== 'table' && <Text {...captionProps}>{formatWeekdayAndDay(date)}</Text>}

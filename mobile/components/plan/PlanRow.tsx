@@ -26,7 +26,7 @@ export const PlanRow = memo(function PlanRow({ item }: { item: ResultItem }): Re
       <CourseHeading
         course={course}
         distance={distance}
-        onPress={() => router.push(buildCoursePath(course.id))}
+        onPress={() => router.navigate(buildCoursePath(course.id))}
       />
       <Grid columnCount={layout.columnCount} gap={planCellGap}>
         {days.map((day) => (

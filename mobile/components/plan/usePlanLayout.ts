@@ -2,7 +2,7 @@ import { cardInset } from '@/components/ui/Card';
 import { useColumnCount } from '@/components/ui/Grid';
 import { useLayout } from '@/hooks/useLayout';
 
-const minCellWidth = 62;
+const minCellWidth = 59;
 
 export const planCellGap = 6;
 

@@ -34,7 +34,7 @@ export const CourseCard = memo(function CourseCard({ item }: { item: ResultItem 
   const router = useRouter();
   const { filters } = useAppSelector(selectMatchCriteria);
   const isSortedByPrice = useAppSelector((state) => state.search.sortOrder === 'price');
-  const openCourse = (): void => router.push(buildCoursePath(item.course.id, filters.date));
+  const openCourse = (): void => router.navigate(buildCoursePath(item.course.id, filters.date));
 
   return (
     <Card onPress={openCourse}>

@@ -2,8 +2,8 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CourseMap } from '@/components/map/CourseMap';
 import { PinMarker } from '@/components/map/PinMarker';
+import { useHasScrollingHeader } from '@/components/search/useHasScrollingHeader';
 import { ScrollBody } from '@/components/ui/Screen';
-import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/hooks/useStore';
 import { joinText } from '@/lib/descriptions';
@@ -19,7 +19,7 @@ const cardOverlayHeight = 170;
 
 export function ResultsMap({ header }: { header: ReactElement }): ReactNode {
   const { formatTime } = useLocalization();
-  const { isLargeText } = useLayout();
+  const hasScrollingHeader = useHasScrollingHeader();
   const items = useAppSelector(selectSortedItems);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedItem = items.find((item) => item.course.id === selectedId) ?? items[0];
@@ -42,9 +42,9 @@ export function ResultsMap({ header }: { header: ReactElement }): ReactNode {
   const mapProps = { pins: items.map(createPin), isInteractive: true, onPinPress: setSelectedId };
   const card = selectedItem && <CourseCard item={selectedItem} />;
 
-  if (isLargeText) {
+  if (hasScrollingHeader) {
     return (
-      <ScrollBody isAboveBar>
+      <ScrollBody isAboveBar contentContainerStyle={styles.scrollBody}>
         {header}
         <CourseMap {...mapProps} bottomInset={0} style={styles.inlineMap} />
         {card}
@@ -63,6 +63,7 @@ export function ResultsMap({ header }: { header: ReactElement }): ReactNode {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg },
   fullMap: { flex: 1 },
-  inlineMap: { minHeight: 360, marginHorizontal: -spacing.lg },
+  scrollBody: { gap: spacing.sm },
+  inlineMap: { minHeight: 300, marginHorizontal: -spacing.lg },
   cardOverlay: { position: 'absolute', left: spacing.lg, right: spacing.lg, bottom: spacing.md },
 });

@@ -10,6 +10,7 @@ import {
   describeTimeFilters,
   joinText,
 } from '@/lib/descriptions';
+import { selectMatchCriteria } from '@/store/selectors/results';
 import { selectDatedFilters, selectPlanDates, selectToday } from '@/store/selectors/search';
 
 /** The chip that summarises the filters of one tab, and opens the Filters sheet. */
@@ -17,7 +18,9 @@ export function FilterSummary({ mode }: { mode: 'results' | 'plan' | 'favorites'
   const router = useRouter();
   const localization = useLocalization();
   const { t, formatDayAndMonth } = localization;
-  const filters = useAppSelector(selectDatedFilters);
+  const filters = useAppSelector((state) =>
+    mode === 'results' ? selectMatchCriteria(state).filters : selectDatedFilters(state),
+  );
   const today = useAppSelector(selectToday);
   const lastPlanDate = useAppSelector(selectPlanDates).at(-1) ?? filters.date;
 
@@ -32,7 +35,7 @@ export function FilterSummary({ mode }: { mode: 'results' | 'plan' | 'favorites'
     <Tile
       isHighlighted
       label={t('search.filtersLabel', { summary })}
-      onPress={() => router.push({ pathname: '/filters', params: { mode } })}
+      onPress={() => router.navigate({ pathname: '/filters', params: { mode } })}
     >
       <IconText icon="options-outline" text={summary} variant="control" color="accent" />
     </Tile>

@@ -25,7 +25,8 @@ export function SearchHeader({ mode, accessory, children }: SearchHeaderProps): 
   const router = useRouter();
   const localization = useLocalization();
   const { t } = localization;
-  const origin = useAppSelector((state) => state.search.origin);
+  // Saved results are headed by their own place, not by one that could not be searched.
+  const origin = useAppSelector((state) => selectShownSearch(state)?.origin ?? state.search.origin);
   const hasResults = useAppSelector((state) => selectShownSearch(state) !== null);
   if (!origin) return null;
 
@@ -37,7 +38,7 @@ export function SearchHeader({ mode, accessory, children }: SearchHeaderProps): 
         <Fill>
           <Touchable
             label={t('search.changePlaceLabel', { place })}
-            onPress={() => router.push('/places')}
+            onPress={() => router.navigate('/places')}
             style={styles.place}
           >
             <IconText

@@ -1,27 +1,27 @@
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
 import type { ResultItem } from '@/lib/results';
 import { spacing } from '@/theme/tokens';
+import { useHasScrollingHeader } from './useHasScrollingHeader';
 
 export const initialRowCount = 5;
 
 interface SearchListProps extends FlatListProps<ResultItem> {
-  /** Fixed above the list. At large text it would fill the screen, so it scrolls away. */
+  /** Fixed above the list where there is room for it. */
   header: ReactElement;
   /** Scrolls with the list, above its first row. */
   introduction?: ReactNode;
 }
 
 export function SearchList({ header, introduction, ...props }: SearchListProps): ReactNode {
-  const { isLargeText } = useLayout();
+  const hasScrollingHeader = useHasScrollingHeader();
   const listRef = useRef<FlatList<ResultItem>>(null);
   useScrollToTop(listRef);
 
   return (
     <>
-      {!isLargeText && <View style={styles.fixedHeader}>{header}</View>}
+      {!hasScrollingHeader && <View style={styles.fixedHeader}>{header}</View>}
       <FlatList
         ref={listRef}
         keyExtractor={(item) => item.course.id}
@@ -31,7 +31,7 @@ export function SearchList({ header, introduction, ...props }: SearchListProps):
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={
           <>
-            {isLargeText && header}
+            {hasScrollingHeader && header}
             {introduction}
           </>
         }

@@ -49,7 +49,7 @@ export function NoCoursesMessage({ title, body }: { title: string; body: string 
   const actions = [
     ...(radiusKm < maxRadiusKm ? [widen] : []),
     ...(types.length > 0 ? [showAllTypes] : []),
-    { title: t('search.changePlace'), onPress: () => router.push('/places') },
+    { title: t('search.changePlace'), onPress: () => router.navigate('/places') },
   ];
   return <StateMessage icon="golf-outline" title={title} body={body} actions={actions} />;
 }
@@ -69,7 +69,7 @@ export function SearchPlaceholder(): ReactNode {
         icon="navigate-outline"
         title={t('location.title')}
         body={t(`location.${locationProblem}`)}
-        actions={[{ title: t('common.choosePlace'), onPress: () => router.push('/places') }]}
+        actions={[{ title: t('common.choosePlace'), onPress: () => router.navigate('/places') }]}
       />
     );
   }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StatusDot } from '@/components/ui/Badges';
 import { Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
+import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/hooks/useStore';
 import { describeOrigin, joinText } from '@/lib/descriptions';
@@ -41,6 +42,7 @@ function SavedStatus({ search }: { search: LoadedSearch }): ReactNode {
 function LiveStatus(): ReactNode {
   const styles = useStyles();
   const { t, formatAge } = useLocalization();
+  const { isLargeText } = useLayout();
   const nowMs = useAppSelector(selectNowMs);
   const { courseCount, liveCount, pendingCount, availableCount, oldestFetchMs } =
     useAppSelector(selectSearchProgress);
@@ -66,7 +68,7 @@ function LiveStatus(): ReactNode {
   ]);
   return (
     <Row>
-      <StatusDot isLive={availableCount > 0} />
+      {!isLargeText && <StatusDot isLive={availableCount > 0} />}
       <StatusText text={text} />
     </Row>
   );

@@ -1,11 +1,15 @@
 import { usePathname } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Banner } from '@/components/ui/Banner';
-import { Column } from '@/components/ui/Stacks';
-import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { noticeDismissed, type Notice } from '@/store/slices/notices';
@@ -34,13 +38,24 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
 /** Each notice keeps its own row, so that a quick series of removals can all be undone. */
 function NoticeList(): ReactNode {
   const notices = useAppSelector((state) => state.notices);
-  const maxRowCount = useLayout().isLargeText ? 1 : 4;
+  const { height } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+
+  function revealLatestUndo(): void {
+    if (notices.at(-1)?.undoAction) scrollRef.current?.scrollToEnd({ animated: false });
+  }
+
   return (
-    <Column style={styles.list}>
-      {notices.slice(-maxRowCount).map((notice) => (
+    <ScrollView
+      ref={scrollRef}
+      onContentSizeChange={revealLatestUndo}
+      style={[styles.list, { maxHeight: height / 2 }]}
+      contentContainerStyle={styles.rows}
+    >
+      {notices.map((notice) => (
         <NoticeRow key={notice.id} notice={notice} />
       ))}
-    </Column>
+    </ScrollView>
   );
 }
 
@@ -54,11 +69,16 @@ export function NoticeHost(): ReactNode {
   const bottomOffset = insets.bottom + tabBarHeight + spacing.sm;
 
   useEffect(() => {
-    if (hasNotices) Toast.show({ type: 'notices', autoHide: false, swipeable: false });
-    else Toast.hide();
+    if (!hasNotices) return Toast.hide();
+    // On Android the keyboard would cover the toast.
+    Keyboard.dismiss();
+    Toast.show({ type: 'notices', autoHide: false, swipeable: false });
   }, [hasNotices, pathname]);
 
   return <Toast config={toastConfig} position="bottom" bottomOffset={bottomOffset} />;
 }
 
-const styles = StyleSheet.create({ list: { width: '100%', paddingHorizontal: spacing.lg } });
+const styles = StyleSheet.create({
+  list: { width: '100%' },
+  rows: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+});

@@ -19,7 +19,7 @@ import { NoticeHost } from './NoticeHost';
 const maxSheetDetent = 0.94;
 
 /** At the default text size. Taller content scrolls. */
-const teeTimeSheetHeight = 630;
+const teeTimeSheetHeight = 580;
 
 export function RootNavigator(): ReactNode {
   const router = useRouter();
@@ -30,7 +30,7 @@ export function RootNavigator(): ReactNode {
   const { height } = useWindowDimensions();
 
   useEffect(
-    () => notifications.subscribeToTaps((path) => router.push(path as Href)),
+    () => notifications.subscribeToTaps((path) => router.navigate(path as Href)),
     [notifications, router],
   );
 

@@ -95,7 +95,7 @@ export function DayStrip({
             </Text>
             {caption !== undefined && (
               <Text variant="caption" color={mutedColor} isCentered>
-                {caption || ' '}
+                {caption || '–'}
               </Text>
             )}
           </Tile>

@@ -27,7 +27,7 @@ export function TeeTimeGrid({ teeTimes, course, players, onSelect }: TeeTimeGrid
   if (!teeTimes[0]) return null;
 
   const daylight = getDaylight(course, getLocalDate(teeTimes[0]));
-  const openSheet = (teeTime: TeeTime): void => router.push(buildTeeTimePath(teeTime, players));
+  const openSheet = (teeTime: TeeTime): void => router.navigate(buildTeeTimePath(teeTime, players));
   return (
     <Grid columnCount={columnCount}>
       {teeTimes.map((teeTime) => (

@@ -18,7 +18,7 @@ export function Banner({ icon, iconColor = 'accent', text, action }: BannerProps
   const styles = useStyles();
   return (
     <SplitRow style={styles.banner}>
-      <View accessible role="alert" aria-live="polite" style={styles.message}>
+      <View accessible role="alert" style={styles.message}>
         <IconText icon={icon} iconColor={iconColor} text={text} variant="control" color="text" />
       </View>
       {action && <Button variant="plain" {...action} />}

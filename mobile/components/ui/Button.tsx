@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
 import { createThemedStyles, useColors } from '@/theme/ThemeContext';
 import { radii, spacing, type ColorName } from '@/theme/tokens';
@@ -25,11 +25,10 @@ export interface ButtonProps {
   label?: string;
   isBusy?: boolean;
   isDisabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Button(props: ButtonProps): ReactNode {
-  const { title, onPress, variant = 'secondary', icon, label, isBusy, isDisabled, style } = props;
+  const { title, onPress, variant = 'secondary', icon, label, isBusy, isDisabled } = props;
   const styles = useStyles();
   const colors = useColors();
   const { isLargeText } = useLayout();
@@ -40,11 +39,11 @@ export function Button(props: ButtonProps): ReactNode {
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={isBusy ? undefined : onPress}
-      style={[styles.button, styles[variant], style]}
+      style={[styles.button, styles[variant]]}
     >
       {isBusy && <ActivityIndicator color={colors[color]} />}
       {!isBusy && !isLargeText && icon && <Icon name={icon} color={color} size={17} />}
-      <Text variant={textVariant} color={color} isCentered>
+      <Text variant={isLargeText ? 'control' : textVariant} color={color} isCentered>
         {title}
       </Text>
     </Touchable>
@@ -52,7 +51,7 @@ export function Button(props: ButtonProps): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => {
-  const large = { minHeight: 52, borderRadius: radii.card, paddingHorizontal: spacing.md };
+  const large = { minHeight: 52, borderRadius: radii.card, paddingHorizontal: spacing.sm };
   const outlined = { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card };
   const compact = { ...outlined, borderRadius: radii.chip, paddingHorizontal: spacing.md };
   return {

@@ -52,7 +52,5 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
     fontFamily: fontFamilies.regular,
     fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
 }));

@@ -18,7 +18,7 @@ export function WelcomeScreen(): ReactNode {
 
   function locateOrChoosePlace(): void {
     locate((problem) => {
-      if (problem) router.push({ pathname: '/places', params: { problem } });
+      if (problem) router.navigate({ pathname: '/places', params: { problem } });
     });
   }
 
@@ -48,7 +48,7 @@ export function WelcomeScreen(): ReactNode {
             isBusy={isLocating}
             onPress={locateOrChoosePlace}
           />
-          <Button title={t('common.choosePlace')} onPress={() => router.push('/places')} />
+          <Button title={t('common.choosePlace')} onPress={() => router.navigate('/places')} />
         </Column>
       </ScrollBody>
     </Screen>
