@@ -5,6 +5,7 @@ import { createStore } from '@/store/createStore';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { isDesktopWindow, PhoneFrame } from './preview/PhoneFrame';
 import { startTextScaling } from './preview/textScaling';
+import './preview/preview.css';
 
 if (isDesktopWindow()) {
   registerRootComponent(PhoneFrame);
