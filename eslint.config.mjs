@@ -62,6 +62,11 @@ export default defineConfig(
       '@typescript-eslint/no-floating-promises': 'error',
     },
   },
+  // The generator types an endpoint without parameters as void.
+  {
+    files: ['mobile/api/generated.ts'],
+    rules: { '@typescript-eslint/no-invalid-void-type': 'off' },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: testFiles, languageOptions: { globals: globals.jest } },
   {
