@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from './useStore';
 /** A first cache read makes the server fetch the missing dates, and a later one collects them. */
 const cacheReadDelaysMs = [300, 2000, 6000];
 
-/** Null while nothing should load. Changes when the app resumes or reconnects. */
+/** Null while nothing should load. Changes when the app resumes, reconnects or retries. */
 function useLoadGeneration(): number | null {
   const isFocused = useIsFocused();
   const generation = useAppSelector(({ device }) =>

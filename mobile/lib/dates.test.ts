@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { today } from '@/test/support/builders';
+import { nowMs, today } from '@/test/support/builders';
 import {
   addDays,
   addMinutes,
@@ -66,4 +66,11 @@ test('any date is clamped to the nearest searchable date', () => {
 
 test('adding minutes carries into the hour', () => {
   expect([addMinutes('09:30', 30), addMinutes('10:00', -30)]).toEqual(['10:00', '09:30']);
+});
+
+test("a time zone that the phone does not know falls back to the phone's", () => {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+
+  expect(getDateInZone(nowMs, 'Europe/Unlisted')).toBe(getDateInZone(nowMs, timeZone));
+  expect(getTimeInZone(nowMs, 'Europe/Unlisted')).toBe(getTimeInZone(nowMs, timeZone));
 });

@@ -1,13 +1,15 @@
-import { DateTime, IANAZone } from 'luxon';
-import { z } from 'zod';
+import { DateTime, IANAZone, SystemZone, type Zone } from 'luxon';
 
 /** A search covers today and this many following days. */
 const maxDaysAhead = 14;
 
 export const msPerMinute = 60_000;
 
-/** The functions here throw on a time zone that the phone does not know. */
-export const timeZoneSchema = z.string().refine((name) => IANAZone.create(name).isValid);
+/** An older phone lacks newer names such as Europe/Kyiv. Its own zone is the best estimate. */
+function getZone(timeZone: string): Zone {
+  const zone = IANAZone.create(timeZone);
+  return zone.isValid ? zone : SystemZone.instance;
+}
 
 function parseDate(date: string): DateTime {
   return DateTime.fromISO(date, { zone: 'utc' });
@@ -20,20 +22,22 @@ function toIsoDate(dateTime: DateTime): string {
 }
 
 export function getDateInZone(instantMs: number, timeZone: string): string {
-  return toIsoDate(DateTime.fromMillis(instantMs, { zone: timeZone }));
+  return toIsoDate(DateTime.fromMillis(instantMs, { zone: getZone(timeZone) }));
 }
 
 /** Returns the wall-clock time as HH:mm. */
 export function getTimeInZone(instantMs: number, timeZone: string): string {
-  return DateTime.fromMillis(instantMs, { zone: timeZone, locale: 'en' }).toFormat('HH:mm');
+  return DateTime.fromMillis(instantMs, { zone: getZone(timeZone), locale: 'en' }).toFormat(
+    'HH:mm',
+  );
 }
 
 export function getUtcOffsetMinutes(instantMs: number, timeZone: string): number {
-  return IANAZone.create(timeZone).offset(instantMs);
+  return getZone(timeZone).offset(instantMs);
 }
 
 export function getNoonMs(date: string, timeZone: string): number {
-  return DateTime.fromISO(`${date}T12:00`, { zone: timeZone }).toMillis();
+  return DateTime.fromISO(`${date}T12:00`, { zone: getZone(timeZone) }).toMillis();
 }
 
 export function addDays(date: string, dayCount: number): string {

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 import type { Coordinates } from '@/services/types';
-import { timeZoneSchema } from './dates';
 
 export const namedPlaceSchema = z.object({
   label: z.string(),
   lat: z.number(),
   lng: z.number(),
-  timezone: timeZoneSchema,
+  timezone: z.string(),
 });
 
 /** The label of a `device` origin is empty. */

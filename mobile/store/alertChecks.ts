@@ -72,7 +72,8 @@ function announceMatches(newMatches: NewMatches[], players: number): AppThunk {
   };
 }
 
-function checkAlert(alert: Alert): AppThunk {
+/** `announcedKeys` holds the slots that other alerts have announced in the same check. */
+function checkAlert(alert: Alert, announcedKeys: Set<string>): AppThunk {
   return async (dispatch, getState) => {
     const { date, players } = alert.filters;
     const courses = await dispatch(requestAlertCourses(alert));
@@ -82,7 +83,12 @@ function checkAlert(alert: Alert): AppThunk {
 
     const newMatches = courses.map((course) => dispatch(findNewMatches(alert, course)));
     const slotKeys = newMatches.flatMap(({ teeTimes }) => teeTimes.map(getSlotKey));
-    await dispatch(announceMatches(newMatches, players));
+    const unannouncedMatches = newMatches.map(({ course, teeTimes }) => ({
+      course,
+      teeTimes: teeTimes.filter((teeTime) => !announcedKeys.has(getSlotKey(teeTime))),
+    }));
+    slotKeys.forEach((slotKey) => announcedKeys.add(slotKey));
+    await dispatch(announceMatches(unannouncedMatches, players));
     dispatch(slotsAnnounced({ alertId: alert.id, slotKeys }));
   };
 }
@@ -93,8 +99,11 @@ export function checkAlerts(): AppThunk {
     alertCheckQueue.add(async () => {
       await storageSync.synchronize({ dispatch, getState });
       dispatch(readClock());
+      const announcedKeys = new Set<string>();
       // An alert whose check fails announces nothing now, and is checked again next time.
-      await Promise.allSettled(getState().alerts.map((alert) => dispatch(checkAlert(alert))));
+      await Promise.allSettled(
+        getState().alerts.map((alert) => dispatch(checkAlert(alert, announcedKeys))),
+      );
       await storageSync.synchronize({ dispatch, getState });
     });
 }

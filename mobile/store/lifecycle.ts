@@ -33,17 +33,23 @@ function setConnection(isOnline: boolean): AppThunk<void> {
     dispatch(readClock());
     dispatch(connectionChanged(isOnline));
     dispatch(isOnline ? api.internalActions.onOnline() : api.internalActions.onOffline());
+    if (isOnline && getState().search.originStatus === 'stale') void dispatch(updateDeviceOrigin());
+  };
+}
+
+function readConnection(): AppThunk {
+  return async (dispatch, _getState, { services }) => {
+    dispatch(setConnection(await services.network.getIsOnline().catch(() => true)));
   };
 }
 
 function enterForeground(action: ReturnType<typeof appStarted | typeof appResumed>): AppThunk {
-  return async (dispatch, getState, { services, storageSync }) => {
-    const [isOnline] = await Promise.all([
-      services.network.getIsOnline().catch(() => true),
+  return async (dispatch, getState, { storageSync }) => {
+    await Promise.all([
+      dispatch(readConnection()),
       storageSync.synchronize({ dispatch, getState }),
     ]);
     dispatch(readDeviceSettings());
-    dispatch(setConnection(isOnline));
     dispatch(action);
     await Promise.all([dispatch(updateDeviceOrigin()), dispatch(checkAlerts())]);
   };

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocalePreferences } from '@/services/types';
+import { searchRetried } from './results';
 
 interface DeviceState {
   /** True once storage and the network state have been read. */
@@ -8,7 +9,7 @@ interface DeviceState {
   nowMs: number;
   timeZone: string;
   localePreferences: LocalePreferences;
-  /** Counts resumes and reconnections, after which a screen refetches its stale data. */
+  /** Counts resumes, reconnections and retries, after which a screen refetches its stale data. */
   revalidationCount: number;
 }
 
@@ -41,6 +42,11 @@ export const deviceSlice = createSlice({
     localeRead: (device, { payload }: PayloadAction<LocalePreferences>) => {
       device.localePreferences = payload;
     },
+  },
+  extraReducers: (builder) => {
+    builder.addCase(searchRetried, (device) => {
+      device.revalidationCount += 1;
+    });
   },
 });
 

@@ -1,8 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { getDateInZone } from '@/lib/dates';
 import { createDefaultFilters, type Filters } from '@/lib/filters';
 import type { Origin } from '@/lib/origin';
 import { defaultPlanDayCount } from '@/lib/plan';
 import type { SortOrder } from '@/lib/sorting';
+import { connectionChanged } from './device';
 import { savedResultsRestored } from './results';
 import { defaultSettings, settingsChanged } from './settings';
 
@@ -65,7 +67,13 @@ export const searchSlice = createSlice({
         filters.radiusKm = payload.defaultRadiusKm ?? filters.radiusKm;
       })
       .addCase(savedResultsRestored, (search, { payload }) => {
-        search.filters = payload.search.filters;
+        const { filters, origin, loadedAtMs } = payload.search;
+        const wasForToday = filters.date === getDateInZone(loadedAtMs, origin.timezone);
+        search.filters = { ...filters, date: wasForToday ? null : filters.date };
+      })
+      .addCase(connectionChanged, (search, { payload: isOnline }) => {
+        // A phone that found no position while offline may find one now.
+        if (isOnline && search.originStatus === 'unavailable') search.originStatus = 'stale';
       });
   },
 });

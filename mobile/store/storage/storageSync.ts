@@ -24,23 +24,41 @@ export interface StorageSync {
 export function createStorageSync(services: Services): StorageSync {
   const queue = new PQueue({ concurrency: 1 });
   const storedJsonByName = new Map<string, string>();
+  const corruptTextByName = new Map<string, string>();
 
   async function readKey(key: StoredKey, store: StoreAccess): Promise<void> {
-    const storageKey = getStorageKey(key.name);
-    const text = await services.storage.getItem(storageKey);
+    const text = await services.storage.getItem(getStorageKey(key.name));
     if (text === null) {
       storedJsonByName.set(key.name, JSON.stringify(key.initialValue));
       return;
     }
 
     const value = parseStoredText(text);
-    const { action, isIntact } = key.restore(value);
+    const { action, isIntact } = key.restore(value, store.getState());
     if (action) store.dispatch(action);
     if (!isIntact) {
-      await services.storage.setItem(`${storageKey}.corrupt.${services.clock.getNowMs()}`, text);
+      corruptTextByName.set(key.name, text);
       store.dispatch(noticeShown({ messageKey: 'notices.storageCorrupt' }));
     }
     storedJsonByName.set(key.name, isIntact ? JSON.stringify(value) : '');
+  }
+
+  async function writeWithEviction(write: () => Promise<void>): Promise<void> {
+    try {
+      await write();
+    } catch {
+      // Storage may be full. The saved results are its largest value, and can be fetched again.
+      await clearSavedResults(services);
+      await write();
+    }
+  }
+
+  async function backUpCorruptText(key: StoredKey): Promise<void> {
+    const text = corruptTextByName.get(key.name);
+    if (text === undefined) return;
+    const backupKey = `${getStorageKey(key.name)}.corrupt.${services.clock.getNowMs()}`;
+    await writeWithEviction(() => services.storage.setItem(backupKey, text));
+    corruptTextByName.delete(key.name);
   }
 
   async function writeKey(key: StoredKey, store: StoreAccess): Promise<void> {
@@ -48,18 +66,13 @@ export function createStorageSync(services: Services): StorageSync {
     const json = JSON.stringify(value);
     if (json === storedJsonByName.get(key.name)) return;
 
-    try {
-      await writeStoredValue(services, key.name, value);
-    } catch {
-      // Storage may be full. The saved results are its largest value, and can be fetched again.
-      await clearSavedResults(services);
-      await writeStoredValue(services, key.name, value);
-    }
+    await writeWithEviction(() => writeStoredValue(services, key.name, value));
     storedJsonByName.set(key.name, json);
   }
 
   async function synchronizeKey(key: StoredKey, store: StoreAccess): Promise<void> {
     if (!storedJsonByName.has(key.name)) await readKey(key, store);
+    await backUpCorruptText(key);
     await writeKey(key, store);
   }
 

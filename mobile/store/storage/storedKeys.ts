@@ -16,7 +16,10 @@ export interface StoredKey {
   initialValue: unknown;
   select: (state: RootState) => unknown;
   /** Returns the action that restores what is valid in `value`, and whether all of it was. */
-  restore: (value: unknown) => { action: UnknownAction | null; isIntact: boolean };
+  restore: (
+    value: unknown,
+    state: RootState,
+  ) => { action: UnknownAction | null; isIntact: boolean };
 }
 
 function defineValue<Value>(
@@ -24,15 +27,15 @@ function defineValue<Value>(
   schema: z.ZodType<Value>,
   initialValue: Value,
   select: (state: RootState) => Value,
-  createAction: (value: Value) => UnknownAction,
+  createAction: (storedValue: Value, currentValue: Value) => UnknownAction,
 ): StoredKey {
   return {
     name,
     initialValue,
     select,
-    restore: (value) => {
+    restore: (value, state) => {
       const { success, data } = schema.safeParse(value);
-      return { action: success ? createAction(data) : null, isIntact: success };
+      return { action: success ? createAction(data, select(state)) : null, isIntact: success };
     },
   };
 }
@@ -55,13 +58,20 @@ function defineList<Item>(
   };
 }
 
+/** A setting that the golfer changed before storage could be read keeps its new value. */
+function restoreSettings(stored: schemas.Settings, current: schemas.Settings): UnknownAction {
+  const names = schemas.settingsSchema.keyof().options;
+  const unchangedNames = names.filter((name) => current[name] === defaultSettings[name]);
+  return settingsChanged(Object.fromEntries(unchangedNames.map((name) => [name, stored[name]])));
+}
+
 export const storedKeys: StoredKey[] = [
   defineValue(
     'settings',
     schemas.settingsSchema,
     defaultSettings,
     (state) => state.settings,
-    settingsChanged,
+    restoreSettings,
   ),
   defineValue(
     'origin',
