@@ -30,6 +30,8 @@ export interface StubApi {
   url: string;
   data: StubData;
   getRequests: (filter?: RequestFilter) => RecordedRequest[];
+  /** The most requests to `endpoint` that have been pending at one time. */
+  getPeakPendingCount: (endpoint: Endpoint) => number;
   delay: (filter: RequestFilter, delayMs: number) => RemoveFault;
   /** Matching requests wait until the returned function is called. */
   hold: (filter: RequestFilter) => RemoveFault;
@@ -65,9 +67,21 @@ export async function startStubApi(getNowMs = (): number => DEFAULT_NOW_MS): Pro
   const data = createStubData(getNowMs);
   const requests: RecordedRequest[] = [];
   const faults = new Set<Fault>();
+  const peakPendingCounts = new Map<Endpoint, number>();
+
+  function getPeakPendingCount(endpoint: Endpoint): number {
+    return peakPendingCounts.get(endpoint) ?? 0;
+  }
+
+  function recordRequest(request: RecordedRequest): void {
+    const { endpoint } = request;
+    requests.push(request);
+    const { length } = requests.filter((item) => item.isPending && item.endpoint === endpoint);
+    peakPendingCounts.set(endpoint, Math.max(getPeakPendingCount(endpoint), length));
+  }
 
   async function handleRequest(request: RecordedRequest, response: Response): Promise<void> {
-    requests.push(request);
+    recordRequest(request);
     response.on('close', () => (request.isPending = false));
     for (const fault of faults) {
       if (matchesFilter(request, fault.filter)) await fault.apply(response);
@@ -100,6 +114,7 @@ export async function startStubApi(getNowMs = (): number => DEFAULT_NOW_MS): Pro
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     data,
     getRequests: (filter = {}) => requests.filter((request) => matchesFilter(request, filter)),
+    getPeakPendingCount,
     delay: (filter, delayMs) => addFault(filter, () => sleep(delayMs, null, { ref: false })),
     hold: (filter) => {
       const releases: (() => void)[] = [];

@@ -1,4 +1,4 @@
-import type { Course } from '@/api/generated';
+import type { Course, Place } from '@/api/generated';
 import { createDefaultFilters, type DatedFilters } from '@/lib/filters';
 import { createLocalization } from '@/lib/localization';
 import { createManualOrigin } from '@/lib/origin';
@@ -15,6 +15,31 @@ export const hourMs = 60 * minuteMs;
 
 export function buildOrigin(place = places.marbella) {
   return createManualOrigin({ ...place, label: place.name });
+}
+
+export function buildFavorite({ id, name }: Course) {
+  return { courseId: id, name, addedAt: new Date(nowMs).toISOString() };
+}
+
+export function buildPlaceDetails({ name, region, country, lat, lng, timezone }: Place) {
+  return { label: name, name, area: `${region}, ${country}`, lat, lng, timezone };
+}
+
+export function buildCourseAlert({ id, name, timezone }: Course, filters = buildFilters()) {
+  const target = { kind: 'course', courseId: id, name, timezone };
+  return { id, target, filters, seenSlotKeys: [], createdAt: new Date(nowMs).toISOString() };
+}
+
+/** Live courses in a line north of Marbella, nearest first. */
+export function buildCourses(count: number): Course[] {
+  return Array.from({ length: count }, (_, index) =>
+    createCourse({
+      id: `course-${index + 1}`,
+      name: `Course ${index + 1}`,
+      lat: 36.52 + index * 0.001,
+      lng: places.marbella.lng,
+    }),
+  );
 }
 
 export function buildFilters(changes: Partial<DatedFilters> = {}): DatedFilters {

@@ -2,30 +2,30 @@ import path from 'node:path';
 import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { api } from '@/api/generated';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { createStore } from '@/store/createStore';
 import type { PhoneState } from '../../../dev/fakes/phoneState';
-import { startStubApi, type StubApi } from '../stubApi/startStubApi';
-import { createFakeServices, type FakeServicesOptions } from './createFakeServices';
+import {
+  startEnvironment,
+  stopStore,
+  stopStubApis,
+  type EnvironmentOptions,
+} from './startEnvironment';
 
 const routeContext = getMockContext(path.join(__dirname, '../../app'));
 // Compiling the screens on a cold cache would otherwise count toward the first test's timeout.
 routeContext.keys().forEach((key) => routeContext(key));
 
-interface RenderAppOptions extends Omit<FakeServicesOptions, 'apiUrl'> {
-  /** The route that the app opens at, as from a link. */
-  path?: string;
-  /** Runs before the app's first request. */
-  configureApi?: (stubApi: StubApi) => void;
+export interface RenderAppOptions extends EnvironmentOptions {
+  /** The route that the app opens at. Null makes the router ask the system for the launch link. */
+  path?: string | null;
 }
 
 let runningStore: ReturnType<typeof createStore> | undefined;
-const runningStubApis: StubApi[] = [];
 
 async function stopApp() {
   await cleanupAsync();
-  runningStore?.dispatch(api.util.resetApiState());
+  if (runningStore) stopStore(runningStore);
   runningStore = undefined;
 }
 
@@ -50,24 +50,12 @@ beforeEach(() => {
 
 afterEach(async () => {
   await stopApp();
-  await Promise.all(runningStubApis.splice(0).map((stubApi) => stubApi.stop()));
+  await stopStubApis();
 });
 
 /** Renders the whole app, with the real router and store, against its own stub API over HTTP. */
-export async function renderApp({ path = '/', configureApi, ...options }: RenderAppOptions = {}) {
-  const stubApi = await startStubApi(() => services.clock.getNowMs());
-  runningStubApis.push(stubApi);
-  const { services, phone, storedValues } = createFakeServices({ ...options, apiUrl: stubApi.url });
-
-  let removeOfflineFault: (() => void) | undefined;
-  function synchronizeConnectivity() {
-    removeOfflineFault?.();
-    removeOfflineFault = phone.getState().isOnline ? undefined : stubApi.refuse({});
-  }
-  synchronizeConnectivity();
-  phone.subscribe(synchronizeConnectivity);
-  configureApi?.(stubApi);
-
+export async function renderApp({ path = '/', ...options }: RenderAppOptions = {}) {
+  const { stubApi, services, phone, storedValues } = await startEnvironment(options);
   const app = {
     stubApi,
     services,
