@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from 'node:zlib';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
@@ -15,6 +16,12 @@ import { createHealthRouter } from './routes/health.ts';
 import { createRoutingRouter } from './routes/routing.ts';
 import { createTeeTimesRouter } from './routes/teeTimes.ts';
 import type { RoutingClient } from './routing/types.ts';
+
+/** A batch of tee times is over 1 MB. These levels take a third of the default time or less. */
+const COMPRESSION_OPTIONS = {
+  level: 3,
+  brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 export interface AppDependencies {
   config: Pick<Config, 'TRUST_PROXY' | 'CORS_ORIGINS' | 'RATE_LIMIT_PER_MINUTE'>;
@@ -41,7 +48,7 @@ export function createApp({ config, db, availability, routing, logger }: AppDepe
 
   app.use(createRequestLog(logger));
   app.use(createRateLimit(config.RATE_LIMIT_PER_MINUTE));
-  app.use(compression());
+  app.use(compression(COMPRESSION_OPTIONS));
   app.use(createCatalogueRouter(db));
   app.use(createTeeTimesRouter(availability));
   app.use(createRoutingRouter(routing));
