@@ -44,4 +44,4 @@ export const radii = { badge: 6, chip: 10, card: 12, sheet: 22 };
 
 export const minTouchSize = 44;
 
-export const disabledOpacity = 0.45;
+export const disabledOpacity = 0.55;

@@ -11,7 +11,7 @@ import { Row } from '@/components/ui/Stacks';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/hooks/useStore';
 import { buildCoursePath } from '@/lib/links';
-import { findBookableTeeTimes } from '@/lib/matching';
+import { findBookableTeeTimes, isPastCutoff } from '@/lib/matching';
 import { findOffer, listBookablePlayerCounts } from '@/lib/offers';
 import { getPrice } from '@/lib/prices';
 import { getLocalDate, pickNearestAlternatives, type Slot } from '@/lib/slots';
@@ -47,7 +47,9 @@ export function SlotBooking({ course, initialSlot, initialPlayers }: SlotBooking
   const nowMs = useAppSelector(selectNowMs);
   const [slot, setSlot] = useState(initialSlot);
   const [players, setPlayers] = useState(initialPlayers);
-  const { status, seenTeeTimes, currentTeeTimes, retry } = useSlotCheck(initialSlot);
+  const { status: checkStatus, seenTeeTimes, currentTeeTimes, retry } = useSlotCheck(initialSlot);
+  // A start that has passed needs no confirmation, and the server may refuse its date.
+  const status = isPastCutoff(slot, nowMs) ? 'checked' : checkStatus;
 
   const offer = findOffer(currentTeeTimes, slot, players, nowMs);
   const seenOffer = findOffer(seenTeeTimes, slot, players, nowMs);

@@ -46,7 +46,7 @@ export function SlotTiming({ slot, course }: SlotProps): ReactNode {
       : t('booking.polarNight');
 
   return (
-    <Row wraps style={styles.timing}>
+    <Row wraps gap="md" style={styles.timing}>
       <LeaveBy slot={slot} course={course} />
       <IconText icon="flag-outline" text={t('booking.finishAbout', { time: finishTime })} />
       {!finishesInDaylight(slot, course, daylight) && (
@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
   // Clears the sheet's close button.
   courseName: { paddingTop: spacing.xs, paddingHorizontal: 36 },
   goneTime: { textDecorationLine: 'line-through' },
-  timing: { justifyContent: 'center', columnGap: spacing.lg },
+  timing: { justifyContent: 'center' },
 });

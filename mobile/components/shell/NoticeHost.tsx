@@ -24,14 +24,19 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
 
-  if (!undoAction) return <Banner icon="information-circle-outline" text={text} />;
+  if (!undoAction) return <Banner isFloating icon="information-circle-outline" text={text} />;
 
   const undo = (): void => {
     dispatch(undoAction);
     dispatch(noticeDismissed(id));
   };
   return (
-    <Banner icon="trash-outline" text={text} action={{ title: t('common.undo'), onPress: undo }} />
+    <Banner
+      isFloating
+      icon="trash-outline"
+      text={text}
+      action={{ title: t('common.undo'), onPress: undo }}
+    />
   );
 }
 

@@ -11,13 +11,21 @@ interface BannerProps {
   icon: IconName;
   iconColor?: ColorName;
   text: string;
+  /** Sets the banner off from content that it covers. */
+  isFloating?: boolean;
   action?: Pick<ButtonProps, 'title' | 'label' | 'onPress'>;
 }
 
-export function Banner({ icon, iconColor = 'accent', text, action }: BannerProps): ReactNode {
+export function Banner({
+  icon,
+  iconColor = 'accent',
+  text,
+  isFloating,
+  action,
+}: BannerProps): ReactNode {
   const styles = useStyles();
   return (
-    <SplitRow style={styles.banner}>
+    <SplitRow style={[styles.banner, isFloating && styles.floating]}>
       <View accessible role="alert" style={styles.message}>
         <IconText icon={icon} iconColor={iconColor} text={text} variant="control" color="text" />
       </View>
@@ -35,5 +43,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.raised,
   },
+  floating: { borderColor: colors.accent },
   message: { flexShrink: 1, maxWidth: '100%', paddingVertical: spacing.sm },
 }));

@@ -9,6 +9,8 @@ import { Fill } from './Stacks';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const accessoryBelowFontScale = 2.2;
+
 interface ListRowProps {
   icon: IconName;
   title: string;
@@ -25,8 +27,9 @@ interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactNode {
   const { icon, title, subtitle, titleColor, trailingIcon, accessory, isDisabled, onPress } = props;
   const styles = useStyles();
-  const { isLargeText } = useLayout();
-  const mainStyle = [styles.main, !isLargeText && styles.rowMain];
+  const { isLargeText, fontScale } = useLayout();
+  const isAccessoryBeside = fontScale < accessoryBelowFontScale;
+  const mainStyle = [styles.main, isAccessoryBeside && styles.rowMain];
 
   const content = (
     <>
@@ -46,7 +49,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
 
   return (
-    <View style={[styles.container, !isLargeText && styles.row]}>
+    <View style={[styles.container, isAccessoryBeside && styles.row]}>
       {onPress ? (
         <Touchable
           label={joinText([title, subtitle], ', ')}
