@@ -31,6 +31,8 @@ export async function startServer({
 }: ServerOptions): Promise<HttpListener> {
   const db = createPool(config.DATABASE_URL, {
     max: config.DATABASE_POOL_SIZE,
+    // Idle connections stay open: opening them again would delay the first search after a pause.
+    idleTimeoutMillis: 0,
     connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
     query_timeout: DATABASE_TIMEOUT_MS,
     statement_timeout: DATABASE_TIMEOUT_MS,

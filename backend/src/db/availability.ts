@@ -2,7 +2,8 @@ import type { ProviderErrorKind } from '../providers/providerError.ts';
 import type { Integration } from './integrations.ts';
 import type { Queryable } from './queryable.ts';
 
-// Leases use the database's clock, so replicas agree on who holds one.
+// Leases use the database's clock, so replicas agree on who holds one. The queries that a search
+// repeats for each course have a name, so a connection prepares them once.
 
 export interface Freshness {
   now: Date;
@@ -40,8 +41,9 @@ export async function findAvailabilityEntries(
   date: string,
   { now, minFetchedAt }: Freshness,
 ): Promise<AvailabilityEntry[]> {
-  const { rows } = await db.query<EntryRow>(
-    `SELECT course_id AS "courseId",
+  const { rows } = await db.query<EntryRow>({
+    name: 'findAvailabilityEntries',
+    text: `SELECT course_id AS "courseId",
             CASE WHEN expires_at > $3 AND fetched_at >= $4 THEN tee_times_json END AS "teeTimesJson",
             fetched_at AS "fetchedAt",
             CASE WHEN failure_expires_at > $3 THEN failure_kind END AS "failureKind",
@@ -49,8 +51,8 @@ export async function findAvailabilityEntries(
      FROM availability
      WHERE course_id = ANY($1) AND date = $2
      ORDER BY array_position($1, course_id)`,
-    [courseIds, date, now, minFetchedAt ?? '-infinity'],
-  );
+    values: [courseIds, date, now, minFetchedAt ?? '-infinity'],
+  });
   return rows.map(({ teeTimesJson, fetchedAt, ...entry }) => ({
     ...entry,
     fresh: teeTimesJson === null ? null : { teeTimesJson, fetchedAt },
@@ -77,8 +79,9 @@ export async function acquireLease(
   { now, minFetchedAt }: Freshness,
   durationMs: number,
 ): Promise<Lease | null> {
-  const { rows } = await db.query<{ id: string }>(
-    `INSERT INTO availability AS entry (course_id, date, lease_id, lease_expires_at)
+  const { rows } = await db.query<{ id: string }>({
+    name: 'acquireLease',
+    text: `INSERT INTO availability AS entry (course_id, date, lease_id, lease_expires_at)
      SELECT course_id, $5, gen_random_uuid(), now() + $8 * interval '1 millisecond'
      FROM integrations
      WHERE course_id = $1 AND adapter = $2 AND config = $3 AND currency = $4
@@ -89,7 +92,7 @@ export async function acquireLease(
        AND entry.failure_expires_at <= $6
        AND entry.lease_expires_at <= now()
      RETURNING lease_id AS id`,
-    [
+    values: [
       courseId,
       adapter,
       JSON.stringify(config),
@@ -99,7 +102,7 @@ export async function acquireLease(
       minFetchedAt ?? '-infinity',
       durationMs,
     ],
-  );
+  });
   return rows[0] ? { id: rows[0].id, courseId, date } : null;
 }
 
@@ -118,13 +121,14 @@ export async function storeTeeTimes(
   { teeTimesJson, fetchedAt }: FreshTeeTimes,
   expiresAt: Date,
 ): Promise<boolean> {
-  const { rowCount } = await db.query(
-    `UPDATE availability
+  const { rowCount } = await db.query({
+    name: 'storeTeeTimes',
+    text: `UPDATE availability
      SET tee_times_json = $4, fetched_at = $5, expires_at = $6,
          lease_id = NULL, lease_expires_at = DEFAULT
      WHERE course_id = $1 AND date = $2 AND lease_id = $3`,
-    [lease.courseId, lease.date, lease.id, teeTimesJson, fetchedAt, expiresAt],
-  );
+    values: [lease.courseId, lease.date, lease.id, teeTimesJson, fetchedAt, expiresAt],
+  });
   return rowCount === 1;
 }
 

@@ -1,4 +1,6 @@
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { DateTime } from 'luxon';
+import PQueue from 'p-queue';
 import { ProviderError, type ProviderErrorKind } from './providerError.ts';
 import type { TeeTimeRequest } from './types.ts';
 
@@ -6,6 +8,12 @@ import type { TeeTimeRequest } from './types.ts';
 export const maxReplyBytes = 5_000_000;
 
 const userAgent = 'Teeward/1.0 (tee time search)';
+
+/**
+ * A search's replies arrive together. Converting one per turn of the event loop lets the first be
+ * stored and served, and the next call start, before the last is converted.
+ */
+const replyQueue = new PQueue({ concurrency: 1 });
 
 export interface JsonCall {
   url: URL;
@@ -116,6 +124,7 @@ async function sendCall({ url, headers, body }: JsonCall, signal: AbortSignal): 
  * Makes one throttled call and resolves to its parsed body, or rejects with a `ProviderError`.
  * No error quotes the body, because a provider may echo credentials in it.
  */
-export function fetchJson(request: TeeTimeRequest, call: JsonCall): Promise<unknown> {
-  return request.throttle(() => sendCall(call, request.signal));
+export async function fetchJson(request: TeeTimeRequest, call: JsonCall): Promise<unknown> {
+  const body = await request.throttle(() => sendCall(call, request.signal));
+  return replyQueue.add(() => waitForNextTurn(body));
 }

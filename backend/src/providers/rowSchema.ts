@@ -1,4 +1,4 @@
-import { DateTime, FixedOffsetZone, Info } from 'luxon';
+import { DateTime, FixedOffsetZone, Info, type DateTimeMaybeValid, type Zone } from 'luxon';
 import { z } from 'zod';
 import { memoize } from '../memoize.ts';
 import type { TeeTimeRequest } from './types.ts';
@@ -14,10 +14,27 @@ const getZoneNameOnDate = memoize((date: string, timezone: string): string => {
   return hasConstantOffset ? FixedOffsetZone.instance(dayStart.offset).name : timezone;
 });
 
+const offsetTimePatterns = [null, z.TimePrecision.Minute].map((precision) =>
+  z.regexes.datetime({ offset: true, precision }),
+);
+
+function isOffsetTime(text: string): boolean {
+  return offsetTimePatterns.some((pattern) => pattern.test(text));
+}
+
+/** `Date.parse` is ten times faster than `fromISO`, but reliable only for a valid time with offset. */
+function parseTime(text: string, zone: Zone): DateTimeMaybeValid {
+  const candidates = zone.isUniversal ? [text, text + zone.formatOffset(0, 'short')] : [text];
+  const offsetText = candidates.find(isOffsetTime);
+  return offsetText
+    ? DateTime.fromMillis(Date.parse(offsetText), { zone })
+    : DateTime.fromISO(text, { zone });
+}
+
 function createStartSchema(zoneName: string): StartSchema {
   const zone = Info.normalizeZone(zoneName);
   return z.string().transform((text, context) => {
-    const start = DateTime.fromISO(text.replace(' ', 'T'), { zone });
+    const start = parseTime(text.replace(' ', 'T'), zone);
     if (start.isValid && /^\d{4}-\d{2}-\d{2}[T ]\d{2}:\d{2}/.test(text)) return start;
     context.addIssue('expected a date and time, such as 2027-05-01T08:10');
     return z.NEVER;

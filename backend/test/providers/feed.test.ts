@@ -18,16 +18,21 @@ test('replaces every {date} in the URL', async () => {
   ]);
 });
 
-test.each(['2027-07-10T08:10', '2027-07-10T13:10:00Z', '2027-07-10T15:10:00+02:00'])(
-  'reads %s as 08:10 at a Chicago course',
+test.each([
+  '2027-07-10T08:10',
+  '2027-07-10T13:10:00Z',
+  '2027-07-10T15:10:00+02:00',
+  '2027-07-10T15:10+0200',
+])('reads %s as 08:10 at a Chicago course', async (startsAt) => {
+  expect(await fetchRow({ startsAt })).toMatchObject([{ startsAt: '2027-07-10T08:10:00-05:00' }]);
+});
+
+test.each(['2027-07-10', '08:10', '2027-07-32T08:10', '2027-06-31T08:10'])(
+  'refuses startsAt %s',
   async (startsAt) => {
-    expect(await fetchRow({ startsAt })).toMatchObject([{ startsAt: '2027-07-10T08:10:00-05:00' }]);
+    await expect(fetchRow({ startsAt })).rejects.toThrow('startsAt: expected a date and time');
   },
 );
-
-test.each(['2027-07-10', '08:10', '2027-07-32T08:10'])('refuses startsAt %s', async (startsAt) => {
-  await expect(fetchRow({ startsAt })).rejects.toThrow('startsAt: expected a date and time');
-});
 
 test('the optional fields default to unknown and to every party size', async () => {
   expect(await fetchRow()).toMatchObject([
