@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { courses, createCourse } from '@/test/stubApi/fixtures';
 import { buildTeeTime, buildTeeTimes, minuteMs, today } from '@/test/support/builders';
 import { addDays, getNoonMs, getTimeInZone } from './dates';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { getDistance as getReferenceMeters } from 'geolib';
 import { getDistance, getGreatCircleMeters } from './distance';
 import { createDeviceOrigin } from './origin';

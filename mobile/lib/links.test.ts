@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { courses } from '@/test/stubApi/fixtures';
 import { buildTeeTime } from '@/test/support/builders';
 import {

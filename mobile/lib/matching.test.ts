@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { courses, type Slot } from '@/test/stubApi/fixtures';
 import { filtersArbitrary, slotsArbitrary } from '@/test/support/arbitraries';
 import { buildFilters, buildTeeTimes, minuteMs, nowMs, tomorrow } from '@/test/support/builders';

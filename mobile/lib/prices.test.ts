@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Slot } from '@/test/stubApi/fixtures';
 import { buildItem, buildTeeTimes } from '@/test/support/builders';
 import { findCheapestDate } from './plan';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { slotsArbitrary } from '@/test/support/arbitraries';
 import { buildItem } from '@/test/support/builders';
 import type { ResultItem } from './results';

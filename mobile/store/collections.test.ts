@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildCourses, buildFavorite, minuteMs, nowMs } from '@/test/support/builders';
 import { createFakeServices } from '@/test/support/createFakeServices';
 import { readStoredValue } from '@/test/support/storage';

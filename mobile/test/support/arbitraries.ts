@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { DatedFilters } from '@/lib/filters';
 import type { Slot } from '../stubApi/fixtures';
 import { buildFilters, minuteMs } from './builders';
