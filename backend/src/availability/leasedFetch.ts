@@ -33,12 +33,22 @@ async function fetchOutcome(
   context: AvailabilityContext,
   { adapter, gateway }: Provider,
   { integration, date }: RefreshTarget,
+  releaseSlot: () => void,
 ): Promise<LeasedFetch['outcome']> {
   const { courseId, timezone, currency, config } = integration;
   const logger = context.logger.child({ courseId, date, adapter: integration.adapter });
   try {
     return await gateway.runFetch(courseId, (controls) =>
-      adapter.fetchTeeTimes({ courseId, timezone, currency, config, date, logger, ...controls }),
+      adapter.fetchTeeTimes({
+        courseId,
+        timezone,
+        currency,
+        config,
+        date,
+        logger,
+        onLastReply: releaseSlot,
+        ...controls,
+      }),
     );
   } catch (error) {
     if (error instanceof ProviderError) {
@@ -55,6 +65,7 @@ export async function fetchUnderLease(
   context: AvailabilityContext,
   provider: Provider,
   target: RefreshTarget,
+  releaseSlot: () => void,
 ): Promise<LeasedFetch | undefined> {
   const { db, clock, logger } = context;
   const { leaseDurationMs } = context.settings;
@@ -68,7 +79,7 @@ export async function fetchUnderLease(
     );
   }, leaseDurationMs / RENEWALS_PER_LEASE_DURATION);
   try {
-    return { lease, outcome: await fetchOutcome(context, provider, target) };
+    return { lease, outcome: await fetchOutcome(context, provider, target, releaseSlot) };
   } finally {
     clearInterval(renewalTimer);
   }
@@ -98,7 +109,7 @@ export async function storeOutcome(
   }
 
   const fetchedAt = now.toISOString();
-  const teeTimesJson = JSON.stringify(outcome.map((teeTime) => ({ ...teeTime, fetchedAt })));
+  const teeTimesJson = JSON.stringify(outcome.map((teeTime) => ({ fetchedAt, ...teeTime })));
   const cacheSeconds = Math.max(
     getCacheSeconds(date, now, timezone),
     adapter.limits.minCacheSeconds ?? 0,

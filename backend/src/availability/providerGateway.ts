@@ -1,4 +1,4 @@
-import PQueue from 'p-queue';
+import PQueue, { type QueueAddOptions } from 'p-queue';
 import { ProviderError } from '../providers/providerError.ts';
 import type { ProviderLimits, TeeTimeRequest } from '../providers/types.ts';
 import { withTimeout } from '../withTimeout.ts';
@@ -10,6 +10,9 @@ const PREFETCH_PRIORITY = 0;
 const AWAITED_PRIORITY = 1;
 
 type FetchControls = Pick<TeeTimeRequest, 'signal' | 'throttle'>;
+
+/** A task may call `releaseSlot` to let the next one start before it has finished. */
+type Task<Result> = (releaseSlot: () => void) => Promise<Result>;
 
 /** The queue, rate limit, timeout and circuit breaker of one provider in this process. */
 export class ProviderGateway {
@@ -30,27 +33,24 @@ export class ProviderGateway {
   }
 
   /** Resolves to undefined if the task is dropped for a full queue or an exhausted rate limit. */
-  async enqueuePrefetch<Result>(
-    id: string,
-    task: () => Promise<Result>,
-  ): Promise<Result | undefined> {
+  async enqueuePrefetch<Result>(id: string, task: Task<Result>): Promise<Result | undefined> {
     if (this.queue.size >= this.settings.maxQueueSize) return undefined;
     this.queuedPrefetchIds.add(id);
-    return this.queue.add(
-      async () => {
+    return this.enqueue(
+      async (releaseSlot) => {
         const isStillPrefetch = this.queuedPrefetchIds.delete(id);
-        return isStillPrefetch && this.callLimiter.isDelayingCalls ? undefined : task();
+        return isStillPrefetch && this.callLimiter.isDelayingCalls ? undefined : task(releaseSlot);
       },
       { id, priority: PREFETCH_PRIORITY },
     );
   }
 
   /** Queues a task that a request is waiting for, ahead of all prefetches. */
-  async enqueueAwaited<Result>(task: () => Promise<Result>): Promise<Result> {
+  async enqueueAwaited<Result>(task: Task<Result>): Promise<Result> {
     if (this.queue.size - this.queuedPrefetchIds.size >= this.settings.maxQueueSize) {
       throw new ProviderError('rateLimited', "The provider's queue is full.");
     }
-    return this.queue.add(task, { priority: AWAITED_PRIORITY });
+    return this.enqueue(task, { priority: AWAITED_PRIORITY });
   }
 
   /** Does nothing unless `id` is a prefetch that has not started. */
@@ -82,5 +82,13 @@ export class ProviderGateway {
         return fetch({ signal, throttle });
       }),
     );
+  }
+
+  private enqueue<Result>(task: Task<Result>, options: QueueAddOptions): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const holdSlot = (): Promise<void> =>
+        new Promise((releaseSlot) => task(releaseSlot).then(resolve, reject).finally(releaseSlot));
+      void this.queue.add(holdSlot, options);
+    });
   }
 }

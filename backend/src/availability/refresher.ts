@@ -87,8 +87,10 @@ export class Refresher {
   private start(key: string, target: RefreshTarget, mode: 'prefetch' | 'awaited'): RefreshResult {
     const provider = this.providers.getProvider(target.integration);
     // The lease is taken when the task leaves the queue, so an idle replica can get there first.
-    const task = async (): Promise<LeasedFetch | undefined> =>
-      this.isAbandoned(key) ? undefined : fetchUnderLease(this.context, provider, target);
+    const task = async (releaseSlot: () => void): Promise<LeasedFetch | undefined> =>
+      this.isAbandoned(key)
+        ? undefined
+        : fetchUnderLease(this.context, provider, target, releaseSlot);
     const queuedFetch =
       mode === 'prefetch'
         ? provider.gateway.enqueuePrefetch(key, task)

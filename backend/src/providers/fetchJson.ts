@@ -10,8 +10,8 @@ export const maxReplyBytes = 5_000_000;
 const userAgent = 'Teeward/1.0 (tee time search)';
 
 /**
- * A search's replies arrive together. Converting one per turn of the event loop lets the first be
- * stored and served, and the next call start, before the last is converted.
+ * A search's replies arrive together. Converting one per turn of the event loop lets the next calls
+ * start, and the first reply be served, before the last is converted.
  */
 const replyQueue = new PQueue({ concurrency: 1 });
 
@@ -20,6 +20,8 @@ export interface JsonCall {
   headers?: Record<string, string>;
   /** Sent as JSON with POST. Without it the method is GET. */
   body?: object;
+  /** True when the fetch makes no other call. */
+  isOnlyCall?: boolean;
 }
 
 export class HttpStatusError extends ProviderError {
@@ -126,5 +128,6 @@ async function sendCall({ url, headers, body }: JsonCall, signal: AbortSignal): 
  */
 export async function fetchJson(request: TeeTimeRequest, call: JsonCall): Promise<unknown> {
   const body = await request.throttle(() => sendCall(call, request.signal));
+  if (call.isOnlyCall) request.onLastReply?.();
   return replyQueue.add(() => waitForNextTurn(body));
 }

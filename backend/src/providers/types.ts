@@ -15,6 +15,8 @@ export interface TeeTimeRequest {
   logger: Logger;
   /** Runs one HTTP call within the provider's rate limit. A fetch may make several calls. */
   throttle: <Result>(call: () => Promise<Result>) => Promise<Result>;
+  /** Reports that the fetch makes no more calls, so the provider's next fetch can start. */
+  onLastReply?: () => void;
 }
 
 export interface ProviderLimits {

@@ -42,6 +42,21 @@ describe('queue', () => {
     expect(task).toHaveBeenCalledTimes(expectedCount);
   });
 
+  it('starts the next task when an unfinished one releases its slot', async () => {
+    const gateway = createGateway();
+    const nextTask = vi.fn(hang);
+
+    gateway.enqueueAwaited((releaseSlot) => {
+      releaseSlot();
+      return hang();
+    });
+    gateway.enqueueAwaited(nextTask);
+    gateway.enqueueAwaited(nextTask);
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(nextTask).toHaveBeenCalledOnce();
+  });
+
   it('runs awaited and promoted tasks before prefetches', async () => {
     const gateway = createGateway();
     const order = [];

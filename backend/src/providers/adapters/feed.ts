@@ -36,7 +36,10 @@ function buildFeedUrl(config: Config, date: string): URL {
 }
 
 async function fetchOffers(config: Config, request: TeeTimeRequest): Promise<Offer[]> {
-  const body = await fetchJson(request, { url: buildFeedUrl(config, request.date) });
+  const body = await fetchJson(request, {
+    url: buildFeedUrl(config, request.date),
+    isOnlyCall: true,
+  });
 
   return parseRows(request, getRowSchema(request), parseReply(rowListSchema, body)).map((slot) => ({
     start: slot.startsAt,

@@ -59,6 +59,7 @@ async function fetchOffers(config: Config, request: TeeTimeRequest): Promise<Off
       schedule_id: config.scheduleId,
       booking_class: config.bookingClassId,
     }),
+    isOnlyCall: true,
   });
   if (body === false) {
     throw new ProviderError(
@@ -70,15 +71,17 @@ async function fetchOffers(config: Config, request: TeeTimeRequest): Promise<Off
 
   return parseRows(request, getRowSchema(request), parseReply(rowListSchema, body)).flatMap(
     (slot) =>
-      listRounds(slot).map((round) => ({
-        ...round,
+      listRounds(slot).map(({ holes, spotsOpen, price }) => ({
+        holes,
+        spotsOpen,
+        price,
         start: slot.time,
         sideName: slot.teesheet_side_name,
         playerCounts: listPlayerCounts({
           min: slot.minimum_players,
           allowed: slot.allowed_group_sizes,
         }),
-        bookingUrl: buildBookingUrl(round.holes),
+        bookingUrl: buildBookingUrl(holes),
       })),
   );
 }

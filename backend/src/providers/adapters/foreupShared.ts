@@ -19,9 +19,9 @@ export const groupSizesSchema = z
   .nullish()
   .transform((sizes) => (sizes?.length ? sizes : null));
 
-export function formatForeupDate(isoDate: string): string {
-  return DateTime.fromISO(isoDate, { zone: 'utc', locale: 'en-US' }).toFormat('MM-dd-yyyy');
-}
+export const formatForeupDate = memoize((isoDate: string) =>
+  DateTime.fromISO(isoDate, { zone: 'utc', locale: 'en-US' }).toFormat('MM-dd-yyyy'),
+);
 
 /** Returns a function that gives the booking page's link for a round length. */
 export function createBookingUrlBuilder(

@@ -32,6 +32,7 @@ async function fetchOffers(config: GolfmanagerConfig, request: TeeTimeRequest): 
       idResource: config.idResource,
       idResourceType: config.idResourceType,
     }),
+    isOnlyCall: true,
   });
   const slots = parseRows(
     request,

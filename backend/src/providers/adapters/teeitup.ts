@@ -59,6 +59,7 @@ async function fetchOffers(config: Config, request: TeeTimeRequest): Promise<Off
       facilityIds: config.facilityId,
     }),
     headers: { 'x-be-alias': config.alias },
+    isOnlyCall: true,
   });
   const rows = parseReply(replySchema, body).flatMap((course) => course.teetimes);
   const getBookingUrl = memoize((holes: number) => buildBookingUrl(config, request.date, holes));
