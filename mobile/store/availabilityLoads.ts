@@ -49,11 +49,20 @@ export function loadSheets(load: SheetsLoad): AppThunk {
     if (courseIds.length === 0) return;
     dispatch(sheetsRequested({ courseIds, date }));
 
+    /** Courses without an answer yet, and those of them without a request of their own. */
+    const pendingIds = new Set(courseIds);
     const queuedIds = new Set(courseIds);
     const usesCache = !isForced && courseIds.length > 1;
     let isReadingCache = false;
 
-    function storeReplies(replies: CourseAvailability[]): void {
+    /** A course's first answer counts, whether from the cache or from its own request. */
+    function storeReplies(allReplies: CourseAvailability[]): void {
+      const replies = allReplies.filter((reply) => pendingIds.has(reply.courseId));
+      if (replies.length === 0) return;
+      for (const { courseId } of replies) {
+        pendingIds.delete(courseId);
+        queuedIds.delete(courseId);
+      }
       dispatch(sheetsReceived({ date, replies, receivedAtMs: services.clock.getNowMs() }));
     }
 
@@ -62,10 +71,7 @@ export function loadSheets(load: SheetsLoad): AppThunk {
       isReadingCache = true;
       const replies = await dispatch(requestCachedSheets([...queuedIds], date, signal));
       isReadingCache = false;
-
-      const stillQueuedReplies = (replies ?? []).filter((reply) => queuedIds.has(reply.courseId));
-      stillQueuedReplies.forEach((reply) => queuedIds.delete(reply.courseId));
-      if (stillQueuedReplies.length > 0) storeReplies(stillQueuedReplies);
+      storeReplies(replies ?? []);
     }
 
     async function loadQueuedSheet(courseId: string): Promise<void> {
@@ -77,7 +83,7 @@ export function loadSheets(load: SheetsLoad): AppThunk {
       if (reply) {
         void readCache();
         storeReplies([reply]);
-      } else {
+      } else if (pendingIds.delete(courseId)) {
         const endRequest = signal?.aborted ? sheetsAborted : sheetsFailed;
         dispatch(endRequest({ courseIds: [courseId], date }));
       }
@@ -86,7 +92,7 @@ export function loadSheets(load: SheetsLoad): AppThunk {
     await readCache();
     const tasks = [...queuedIds].map((courseId) => () => loadQueuedSheet(courseId));
     await teeTimeQueue.addAll(tasks, { priority });
-    if (queuedIds.size > 0) dispatch(sheetsAborted({ courseIds: [...queuedIds], date }));
+    if (pendingIds.size > 0) dispatch(sheetsAborted({ courseIds: [...pendingIds], date }));
   };
 }
 
