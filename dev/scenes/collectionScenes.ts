@@ -88,7 +88,7 @@ export const collectionScenes: Scene[] = [
   {
     name: 'crash',
     configureApi: ({ data }) => {
-      data.courses = [courses.golfSur, { ...courses.scottsdale, timezone: 'Invalid/Zone' }];
+      data.courses = [courses.golfSur, { ...courses.scottsdale, facilities: null as never }];
     },
     path: `/course/${courses.scottsdale.id}`,
     act: ({ page, t }) => page.getByText(t('failure.crashTitle')).waitFor(),

@@ -123,6 +123,14 @@ export const searchScenes: Scene[] = [
     },
   },
   {
+    name: 'plan-long-prices',
+    path: '/plan',
+    configureApi: ({ data }) => {
+      data.courses = [courses.golfSur];
+      data.slotsByCourseId[courses.golfSur.id] = [['09:00', 12400, 4, { currency: 'JPY' }]];
+    },
+  },
+  {
     name: 'plan-no-live-courses',
     path: '/plan',
     configureApi: ({ data }) => {

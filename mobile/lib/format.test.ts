@@ -80,3 +80,11 @@ test.each([
 ])('a phone with languages %j says "%s"', (languageTags, expected) => {
   expect(buildLocalization({ languageTags }).t('common.today')).toBe(expected);
 });
+
+test.each([
+  [british, '2027-01-16', '2027-01-20', '16–20 Jan'],
+  [american, '2027-01-16', '2027-01-20', 'Jan 16–20'],
+  [british, '2027-01-30', '2027-02-03', '30 Jan – 3 Feb'],
+])('date range %# names each month once', (localization, firstDate, lastDate, expected) => {
+  expect(normalizeSpaces(localization.formatDateRange(firstDate, lastDate))).toBe(expected);
+});

@@ -18,7 +18,7 @@ export interface Formatters {
   formatInstant: (instantMs: number, timeZone: string) => string;
   formatWeekday: (date: string) => string;
   formatDayOfMonth: (date: string) => string;
-  formatDayAndMonth: (date: string) => string;
+  formatDateRange: (firstDate: string, lastDate: string) => string;
   formatWeekdayAndDay: (date: string) => string;
   formatShortDate: (date: string) => string;
   formatLongDate: (date: string) => string;
@@ -59,6 +59,15 @@ export function createFormatters(options: FormatOptions): Formatters {
   });
   function formatTime(time: string): string {
     return uses24HourClock ? time : format12HourTime(`2000-01-01T${time}:00Z`);
+  }
+
+  const formatDayAndMonth = createDateFormatter({ day: 'numeric', month: 'short' });
+  function formatDateRange(firstDate: string, lastDate: string): string {
+    const firstText = formatDayAndMonth(firstDate);
+    const isWithinMonth = firstDate.slice(0, 7) === lastDate.slice(0, 7);
+    return isWithinMonth
+      ? firstText.replace(/\d+/, `$&–${formatDayOfMonth(lastDate)}`)
+      : `${firstText} – ${formatDayAndMonth(lastDate)}`;
   }
 
   function formatCurrency({ amount, currency }: Money, currencyDisplay: 'symbol' | 'name'): string {
@@ -107,7 +116,7 @@ export function createFormatters(options: FormatOptions): Formatters {
     formatInstant: (instantMs, timeZone) => formatTime(getTimeInZone(instantMs, timeZone)),
     formatWeekday,
     formatDayOfMonth,
-    formatDayAndMonth: createDateFormatter({ day: 'numeric', month: 'short' }),
+    formatDateRange,
     formatWeekdayAndDay: (date) => `${formatWeekday(date)} ${formatDayOfMonth(date)}`,
     formatShortDate: createDateFormatter({ weekday: 'short', day: 'numeric', month: 'short' }),
     formatLongDate: createDateFormatter({ weekday: 'long', day: 'numeric', month: 'long' }),

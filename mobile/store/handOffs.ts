@@ -1,11 +1,7 @@
 import type { BookingMethod, Course, TeeTime } from '@/api/generated';
+import { describeAddress } from '@/lib/addresses';
 import { estimateFinishMs } from '@/lib/daylight';
-import {
-  buildCourseMessage,
-  buildTeeTimeMessage,
-  describeTown,
-  joinText,
-} from '@/lib/descriptions';
+import { buildCourseMessage, buildTeeTimeMessage, joinText } from '@/lib/descriptions';
 import { buildEmailUrl, buildPhoneUrl, parseWebUrl } from '@/lib/links';
 import type { Localization } from '@/lib/localization';
 import { getStartMs } from '@/lib/slots';
@@ -83,7 +79,7 @@ export function addTeeTimeToCalendar(teeTime: TeeTime, course: Course, players: 
       startsAt: new Date(getStartMs(teeTime)),
       endsAt: new Date(estimateFinishMs(teeTime, course)),
       timeZone: course.timezone,
-      location: joinText([course.name, course.address, describeTown(course)], ', '),
+      location: joinText([course.name, describeAddress(course)], ', '),
       notes: buildTeeTimeMessage(teeTime, course, players, localization),
     }),
   );

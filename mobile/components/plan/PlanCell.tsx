@@ -1,10 +1,9 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import type { Course } from '@/api/generated';
 import { Icon } from '@/components/ui/Icon';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -12,6 +11,7 @@ import { joinText } from '@/lib/descriptions';
 import { buildCoursePath } from '@/lib/links';
 import type { PlanDay } from '@/lib/plan';
 import { getFullRoundHoles, pickDistinctStarts } from '@/lib/slots';
+import { createThemedStyles } from '@/theme/ThemeContext';
 import type { PlanLayout } from './usePlanLayout';
 
 interface PlanCellProps {
@@ -22,6 +22,7 @@ interface PlanCellProps {
 }
 
 export function PlanCell({ course, day, isCheapest, layoutKind }: PlanCellProps): ReactNode {
+  const styles = useStyles();
   const router = useRouter();
   const { t, formatMoney, formatSpokenMoney, formatLongDate, formatWeekdayAndDay } =
     useLocalization();
@@ -57,19 +58,28 @@ export function PlanCell({ course, day, isCheapest, layoutKind }: PlanCellProps)
       style={!isList && styles.cell}
     >
       {layoutKind !== 'table' && <Text {...captionProps}>{formatWeekdayAndDay(date)}</Text>}
-      <Row gap="none" style={!isList && styles.centered}>
-        {isCheapest && <Icon name="caret-down" size={10} />}
-        <Text variant="control" color={isCheapest ? 'accent' : 'text'} isCentered={!isList}>
-          {price ? formatMoney(price) : '–'}
-        </Text>
-      </Row>
+      <Text variant="control" color={isCheapest ? 'accent' : 'text'} isCentered={!isList}>
+        {price ? formatMoney(price) : '–'}
+      </Text>
       <Text {...captionProps}>{countText}</Text>
       {lengthText && <Text {...captionProps}>{lengthText}</Text>}
+      {isCheapest && (
+        <View style={styles.cheapestMark}>
+          <Icon name="arrow-down" size={10} color="onAccentFill" />
+        </View>
+      )}
     </Tile>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   cell: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: 1 },
-  centered: { justifyContent: 'center' },
-});
+  cheapestMark: {
+    position: 'absolute',
+    top: -6,
+    right: -4,
+    padding: 2,
+    borderRadius: 99,
+    backgroundColor: colors.accentFill,
+  },
+}));

@@ -58,7 +58,7 @@ function PlanLegend(): ReactNode {
   const { t } = useLocalization();
   return (
     <View style={styles.legend}>
-      <IconText icon="caret-down" iconColor="accent" text={t('plan.legend')} />
+      <IconText icon="arrow-down-circle" iconColor="accent" text={t('plan.legend')} />
     </View>
   );
 }

@@ -17,7 +17,7 @@ import { selectDatedFilters, selectPlanDates, selectToday } from '@/store/select
 export function FilterSummary({ mode }: { mode: 'results' | 'plan' | 'favorites' }): ReactNode {
   const router = useRouter();
   const localization = useLocalization();
-  const { t, formatDayAndMonth } = localization;
+  const { t, formatDateRange } = localization;
   const filters = useAppSelector((state) =>
     mode === 'results' ? selectMatchCriteria(state).filters : selectDatedFilters(state),
   );
@@ -26,7 +26,7 @@ export function FilterSummary({ mode }: { mode: 'results' | 'plan' | 'favorites'
 
   const summary = joinText([
     mode === 'plan' && lastPlanDate !== filters.date
-      ? `${formatDayAndMonth(filters.date)} – ${formatDayAndMonth(lastPlanDate)}`
+      ? formatDateRange(filters.date, lastPlanDate)
       : describeDate(filters.date, today, localization),
     ...describeTimeFilters(filters, localization),
     ...(mode === 'favorites' ? [] : describeCourseFilters(filters, localization)),

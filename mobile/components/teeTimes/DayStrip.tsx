@@ -8,7 +8,8 @@ import { joinText } from '@/lib/descriptions';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme/tokens';
 
-const dayWidth = 66;
+const minDayWidth = 66;
+const captionCharacterWidth = 8.5;
 
 interface DayStripProps {
   /** The first is today. */
@@ -31,7 +32,11 @@ export function DayStrip({
   const { playSelectionHaptic } = useServices();
   const { fontScale, contentWidth } = useLayout();
   const scrollRef = useRef<ScrollView>(null);
-  const width = dayWidth * Math.max(fontScale, 1);
+  const captionLengths = dates
+    .flatMap((date) => (getCaption?.(date) ?? '').split('\n'))
+    .map((line) => line.length);
+  const captionWidth = Math.max(...captionLengths) * captionCharacterWidth;
+  const width = Math.max(minDayWidth, captionWidth) * Math.max(fontScale, 1);
   const stride = width + spacing.sm;
   const centeredOffset = Math.max(
     0,
