@@ -49,7 +49,7 @@ export function createApp({ config, db, availability, routing, logger }: AppDepe
   app.use(createRequestLog(logger));
   app.use(createRateLimit(config.RATE_LIMIT_PER_MINUTE));
   app.use(compression(COMPRESSION_OPTIONS));
-  app.use(createCatalogueRouter(db));
+  app.use(createCatalogueRouter(db, availability));
   app.use(createTeeTimesRouter(availability));
   app.use(createRoutingRouter(routing));
   app.get('/openapi.json', (_request, response) => {

@@ -11,6 +11,7 @@ const injectedRtkApi = api.injectEndpoints({
           radiusKm: queryArg.radiusKm,
           types: queryArg.types,
           includePrivate: queryArg.includePrivate,
+          prefetchDate: queryArg.prefetchDate,
         },
       }),
     }),
@@ -83,6 +84,8 @@ export type ListCoursesApiArg = {
   types?: string;
   /** Includes private clubs that have no integration. */
   includePrivate?: boolean;
+  /** Starts refreshing the live courses' tee times for this date, if it is in range. */
+  prefetchDate?: string;
 };
 export type GetCourseApiResponse = /** status 200 Success. */ Course;
 export type GetCourseApiArg = {

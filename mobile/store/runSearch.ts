@@ -37,7 +37,9 @@ function loadCourses(origin: Origin, run: SearchRun): AppThunk<Promise<Course[] 
     }
 
     dispatch(coursesRequested());
-    const courses = await dispatch(requestCourses(getSearchArea(origin, filters), run.signal));
+    // `prefetchDate` lets the server call the providers one round trip sooner.
+    const query = { ...getSearchArea(origin, filters), prefetchDate: filters.date };
+    const courses = await dispatch(requestCourses(query, run.signal));
     if (courses) {
       dispatch(
         coursesReceived({ origin, filters, courses, loadedAtMs: services.clock.getNowMs() }),

@@ -33,7 +33,7 @@ async function fetchOutcome(
   context: AvailabilityContext,
   { adapter, gateway }: Provider,
   { integration, date }: RefreshTarget,
-  releaseSlot: () => void,
+  onLastReply: () => void,
 ): Promise<LeasedFetch['outcome']> {
   const { courseId, timezone, currency, config } = integration;
   const logger = context.logger.child({ courseId, date, adapter: integration.adapter });
@@ -46,7 +46,7 @@ async function fetchOutcome(
         config,
         date,
         logger,
-        onLastReply: releaseSlot,
+        onLastReply,
         ...controls,
       }),
     );
@@ -65,7 +65,7 @@ export async function fetchUnderLease(
   context: AvailabilityContext,
   provider: Provider,
   target: RefreshTarget,
-  releaseSlot: () => void,
+  onLastReply: () => void,
 ): Promise<LeasedFetch | undefined> {
   const { db, clock, logger } = context;
   const { leaseDurationMs } = context.settings;
@@ -79,7 +79,7 @@ export async function fetchUnderLease(
     );
   }, leaseDurationMs / RENEWALS_PER_LEASE_DURATION);
   try {
-    return { lease, outcome: await fetchOutcome(context, provider, target, releaseSlot) };
+    return { lease, outcome: await fetchOutcome(context, provider, target, onLastReply) };
   } finally {
     clearInterval(renewalTimer);
   }

@@ -17,6 +17,8 @@ interface Refresh {
   provider: Provider;
   result: RefreshResult;
   lastRequestedAtMs: number;
+  /** True once the provider has answered, when only converting and storing remain. */
+  hasReply: boolean;
 }
 
 function getKey(courseId: string, date: string): string {
@@ -61,6 +63,14 @@ export class Refresher {
     return refresh.result;
   }
 
+  /** Resolves when the provider replies that have already arrived for these courses are stored. */
+  async waitForArrivedReplies(courseIds: string[], date: string): Promise<void> {
+    const refreshes = courseIds.flatMap((id) => this.refreshes.get(getKey(id, date)) ?? []);
+    await Promise.allSettled(
+      refreshes.filter(({ hasReply }) => hasReply).map(({ result }) => result),
+    );
+  }
+
   /** Resolves when another replica's lease is released or has expired. */
   waitForLease(courseId: string, date: string): Promise<void> {
     const key = getKey(courseId, date);
@@ -90,7 +100,10 @@ export class Refresher {
     const task = async (releaseSlot: () => void): Promise<LeasedFetch | undefined> =>
       this.isAbandoned(key)
         ? undefined
-        : fetchUnderLease(this.context, provider, target, releaseSlot);
+        : fetchUnderLease(this.context, provider, target, () => {
+            refresh.hasReply = true;
+            releaseSlot();
+          });
     const queuedFetch =
       mode === 'prefetch'
         ? provider.gateway.enqueuePrefetch(key, task)
@@ -99,7 +112,8 @@ export class Refresher {
     const result = queuedFetch
       .then((fetch) => fetch && storeOutcome(this.context, provider, target, fetch))
       .finally(() => this.refreshes.delete(key));
-    this.refreshes.set(key, { provider, result, lastRequestedAtMs: performance.now() });
+    const refresh = { provider, result, lastRequestedAtMs: performance.now(), hasReply: false };
+    this.refreshes.set(key, refresh);
     return result;
   }
 

@@ -70,6 +70,9 @@ export const coursesQuerySchema = z.object({
   includePrivate: booleanSchema
     .default(false)
     .describe('Includes private clubs that have no integration.'),
+  prefetchDate: dateSchema
+    .optional()
+    .describe("Starts refreshing the live courses' tee times for this date, if it is in range."),
 });
 
 export const courseTeeTimesQuerySchema = z.object({

@@ -59,6 +59,27 @@ export async function findAvailabilityEntries(
   }));
 }
 
+/** Keeps the order of `courseIds`. A fresh, leased or recently failed entry needs no refresh. */
+export async function findCourseIdsToRefresh(
+  db: Queryable,
+  courseIds: string[],
+  date: string,
+  now: Date,
+): Promise<string[]> {
+  const { rows } = await db.query<{ id: string }>({
+    name: 'findCourseIdsToRefresh',
+    text: `SELECT id FROM unnest($1::text[]) WITH ORDINALITY AS requested (id, position)
+     WHERE NOT EXISTS (
+       SELECT FROM availability
+       WHERE course_id = requested.id AND date = $2
+         AND (expires_at > $3 OR failure_expires_at > $3 OR lease_expires_at > now())
+     )
+     ORDER BY position`,
+    values: [courseIds, date, now],
+  });
+  return rows.map((row) => row.id);
+}
+
 export async function isLeased(db: Queryable, courseId: string, date: string): Promise<boolean> {
   const { rowCount } = await db.query(
     'SELECT 1 FROM availability WHERE course_id = $1 AND date = $2 AND lease_expires_at > now()',

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import type { AvailabilityService } from '../availability/availabilityService.ts';
 import { coursePathSchema, coursesQuerySchema, placesQuerySchema } from '../contract/requests.ts';
 import { findCoursesWithinRadius, getCourse } from '../db/courses.ts';
 import { searchPlaces } from '../db/places.ts';
@@ -6,12 +7,21 @@ import type { Queryable } from '../db/queryable.ts';
 import { listCredits } from '../db/sources.ts';
 import { parseParameters } from './parseParameters.ts';
 
-export function createCatalogueRouter(db: Queryable): Router {
+export function createCatalogueRouter(db: Queryable, availability: AvailabilityService): Router {
   const router = Router();
 
   router.get('/courses', async (request, response) => {
     const query = parseParameters(coursesQuerySchema, request.query);
-    response.json(await findCoursesWithinRadius(db, query));
+    const courses = await findCoursesWithinRadius(db, query);
+    response.json(courses);
+
+    const liveCourses = courses.filter((course) => course.availabilityMode === 'live');
+    if (query.prefetchDate && liveCourses.length > 0) {
+      availability.prefetch(
+        liveCourses.map((course) => course.id),
+        query.prefetchDate,
+      );
+    }
   });
 
   router.get('/courses/:id', async (request, response) => {

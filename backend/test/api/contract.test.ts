@@ -18,6 +18,8 @@ const position = fc.oneof(
 );
 const courseId = fc.constantFrom('live', 'live', 'contact', 'missing');
 
+const date = fc.integer({ min: -3, max: 17 }).map(getDate);
+
 const plausibleValues = {
   id: courseId,
   lat: latitude,
@@ -25,7 +27,8 @@ const plausibleValues = {
   radiusKm: fc.oneof(fc.constant(25), fc.double({ min: 0, max: 100 })),
   types: fc.subarray(['eighteen', 'nine', 'unknown']),
   includePrivate: fc.boolean(),
-  date: fc.integer({ min: -3, max: 17 }).map(getDate),
+  date,
+  prefetchDate: date,
   maxAgeSeconds: fc.oneof(fc.integer({ min: 15, max: 600 }), fc.maxSafeNat()),
   courseIds: fc.array(courseId, { maxLength: 4 }),
   q: fc.oneof(fc.constant('course live'), fc.string({ unit: 'grapheme', minLength: 2 })),

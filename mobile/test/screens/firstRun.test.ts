@@ -73,7 +73,9 @@ test("a later run searches only around the phone's new position, rounded", async
   await expectCourses(courses.cordoba);
 
   const queries = app.stubApi.getRequests('/courses').map((request) => request.query);
-  expect(queries).toEqual([{ lat: '37.89', lng: '-4.771', radiusKm: '25' }]);
+  expect(queries).toEqual([
+    { lat: '37.89', lng: '-4.771', radiusKm: '25', prefetchDate: '2027-01-14' },
+  ]);
 });
 
 test('the search follows the phone when the app resumes somewhere else', async () => {
