@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
-const REAL_DATA_TESTS = 'test/realData/**/*.test.ts';
+const realDataTests = 'test/realData/**/*.test.ts';
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('../mobile', import.meta.url)) } },
@@ -16,7 +16,7 @@ export default defineConfig({
         test: {
           name: 'browser',
           include: ['**/*.test.ts'],
-          exclude: [REAL_DATA_TESTS, '**/node_modules/**'],
+          exclude: [realDataTests, '**/node_modules/**'],
           globalSetup: 'test/support/globalSetup.ts',
         },
       },
@@ -24,7 +24,7 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'real-data',
-          include: [REAL_DATA_TESTS],
+          include: [realDataTests],
           hookTimeout: 900_000,
           globalSetup: 'test/support/globalSetup.ts',
         },

@@ -2,9 +2,9 @@ import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 import { version } from './package.json';
 
-const APPLICATION_ID = 'app.teeward';
-const BLACK = '#000000';
-const GOLD = '#d4a93f';
+const applicationId = 'app.teeward';
+const black = '#000000';
+const gold = '#d4a93f';
 
 const permissionTexts = {
   en: {
@@ -34,17 +34,17 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true },
   extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
   ios: {
-    bundleIdentifier: APPLICATION_ID,
+    bundleIdentifier: applicationId,
     buildNumber: '1',
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: APPLICATION_ID,
+    package: applicationId,
     versionCode: 1,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
-      backgroundColor: BLACK,
+      backgroundColor: black,
     },
     // Expo's template and plugins add these, and the app uses none of them.
     blockedPermissions: [
@@ -59,10 +59,10 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-background-task',
     ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: GOLD }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: gold }],
     [
       'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BLACK },
+      { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: black },
     ],
     [
       'expo-location',

@@ -8,8 +8,8 @@ const palettes = {
   light: { land: '#f0efea', woods: '#e2e9d9', sea: '#cbd9df', road: '#ffffff' },
 };
 
-const PIN_FRAME_SIZE = 240;
-const EDGE_PADDING = 48;
+const pinFrameSize = 240;
+const edgePadding = 48;
 
 /** The position of `value` between the smallest and largest of `values`. */
 function toPercentage(value: number, values: number[]): DimensionValue {
@@ -52,7 +52,7 @@ export function FakeMapView(props: MapViewProps): ReactElement {
           d="M112 0C84 100 140 240 120 392M300 0C318 120 246 210 272 343M0 250C80 270 180 200 272 236S360 150 390 140"
         />
       </Svg>
-      <View style={[styles.pinArea, { bottom: EDGE_PADDING + bottomInset }]}>
+      <View style={[styles.pinArea, { bottom: edgePadding + bottomInset }]}>
         {pins.map((pin) => (
           <View
             key={pin.id}
@@ -82,13 +82,13 @@ export function FakeMapView(props: MapViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
-  pinArea: { position: 'absolute', top: EDGE_PADDING, left: EDGE_PADDING, right: EDGE_PADDING },
+  pinArea: { position: 'absolute', top: edgePadding, left: edgePadding, right: edgePadding },
   pinFrame: {
     position: 'absolute',
-    width: PIN_FRAME_SIZE,
-    height: PIN_FRAME_SIZE,
-    marginLeft: -PIN_FRAME_SIZE / 2,
-    marginTop: -PIN_FRAME_SIZE / 2,
+    width: pinFrameSize,
+    height: pinFrameSize,
+    marginLeft: -pinFrameSize / 2,
+    marginTop: -pinFrameSize / 2,
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'box-none',

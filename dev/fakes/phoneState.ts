@@ -43,7 +43,7 @@ export interface PhoneRecords {
 }
 
 /** Thursday 14 January 2027, 07:00 in Madrid. */
-export const DEFAULT_NOW_MS = Date.parse('2027-01-14T07:00:00+01:00');
+export const defaultNowMs = Date.parse('2027-01-14T07:00:00+01:00');
 
 /** A fresh install in Marbella, whose user accepts each prompt. */
 export const defaultPhoneState: PhoneState = {
@@ -58,7 +58,7 @@ export const defaultPhoneState: PhoneState = {
   usesMiles: false,
   uses24HourClock: true,
   timeZone: 'Europe/Madrid',
-  nowMs: DEFAULT_NOW_MS,
+  nowMs: defaultNowMs,
   canOpenOtherApps: true,
   hasMap: true,
 };

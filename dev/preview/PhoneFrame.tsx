@@ -1,9 +1,9 @@
 import type { CSSProperties, ReactElement } from 'react';
 
-const MAX_PHONE_WIDTH = 500;
+const maxPhoneWidth = 500;
 
 export function isDesktopWindow(): boolean {
-  return window.self === window.top && !window.previewOptions && innerWidth > MAX_PHONE_WIDTH;
+  return window.self === window.top && !window.previewOptions && innerWidth > maxPhoneWidth;
 }
 
 /** Shows the preview in an iframe, so that the app measures a phone-sized window. */

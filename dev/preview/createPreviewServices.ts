@@ -3,7 +3,7 @@ import { defaultPhoneState, type PhoneState } from '../fakes/phoneState';
 import type { PreviewOptions } from './previewWindow';
 import { parsePhoneState } from './urlParameters';
 
-const PHONE_CHANGES_KEY = 'preview:phoneChanges';
+const phoneChangesKey = 'preview:phoneChanges';
 
 /** For a person: the real clock, with the browser's language and time zone. */
 function getDefaultOptions(): PreviewOptions {
@@ -20,7 +20,7 @@ export function createPreviewServices(): ReturnType<typeof createFakeServices> {
   const options = window.previewOptions ?? getDefaultOptions();
   const urlState = parsePhoneState(location.search);
   const initialState: PhoneState = { ...defaultPhoneState, ...options.phone, ...urlState };
-  const savedChanges = JSON.parse(localStorage.getItem(PHONE_CHANGES_KEY) ?? '{}');
+  const savedChanges = JSON.parse(localStorage.getItem(phoneChangesKey) ?? '{}');
 
   const { services, phone } = createFakeServices({
     apiUrl: options.apiUrl,
@@ -38,7 +38,7 @@ export function createPreviewServices(): ReturnType<typeof createFakeServices> {
     const changes = Object.entries(phone.getState()).filter(
       ([name, value]) => value !== initialState[name as keyof PhoneState],
     );
-    localStorage.setItem(PHONE_CHANGES_KEY, JSON.stringify(Object.fromEntries(changes)));
+    localStorage.setItem(phoneChangesKey, JSON.stringify(Object.fromEntries(changes)));
   });
   document.addEventListener('visibilitychange', () => {
     if (!document.hidden) phone.resume();

@@ -2,9 +2,9 @@ import type { TextProps } from 'react-native';
 import type { FakePhone } from '../fakes/createFakeServices';
 
 /** What react-native-web renders for Text, nested Text and TextInput. */
-const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
-const SCALED_ATTRIBUTE = 'data-scaled-text';
-const SCALED_TEXT_CSS = `[${SCALED_ATTRIBUTE}] {
+const textSelector = '[dir="auto"], [dir="auto"] span, input, textarea';
+const scaledAttribute = 'data-scaled-text';
+const scaledTextCss = `[${scaledAttribute}] {
   font-size: var(--scaled-font-size) !important;
   line-height: var(--scaled-line-height) !important;
 }`;
@@ -22,7 +22,7 @@ interface Fiber {
 function getScaleLimit(element: HTMLElement): number {
   const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
   for (let fiber: Fiber | null = fiberEntry?.[1]; fiber; fiber = fiber.return) {
-    if (fiber.stateNode instanceof Element && !fiber.stateNode.matches(TEXT_SELECTOR)) break;
+    if (fiber.stateNode instanceof Element && !fiber.stateNode.matches(textSelector)) break;
     if (fiber.memoizedProps?.allowFontScaling === false) return 1;
     if (fiber.memoizedProps?.maxFontSizeMultiplier) {
       return fiber.memoizedProps.maxFontSizeMultiplier;
@@ -36,8 +36,8 @@ function scaleLength(length: string, scale: number): string {
 }
 
 function scaleAllText(fontScale: number): void {
-  const elements = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)];
-  elements.forEach((element) => element.removeAttribute(SCALED_ATTRIBUTE));
+  const elements = [...document.querySelectorAll<HTMLElement>(textSelector)];
+  elements.forEach((element) => element.removeAttribute(scaledAttribute));
   if (fontScale === 1) return;
 
   // All sizes are read before any is written, because nested text inherits its size.
@@ -49,17 +49,17 @@ function scaleAllText(fontScale: number): void {
     const scale = Math.min(fontScale, getScaleLimit(element));
     element.style.setProperty('--scaled-font-size', scaleLength(fontSize, scale));
     element.style.setProperty('--scaled-line-height', scaleLength(lineHeight, scale));
-    element.setAttribute(SCALED_ATTRIBUTE, '');
+    element.setAttribute(scaledAttribute, '');
   }
 }
 
 function mayAffectText({ type, target }: MutationRecord): boolean {
-  return type === 'childList' || (target instanceof Element && target.matches(TEXT_SELECTOR));
+  return type === 'childList' || (target instanceof Element && target.matches(textSelector));
 }
 
 /** Applies the phone's font scale to the DOM as a phone would; react-native-web fixes it at 1. */
 export function startTextScaling(phone: FakePhone): void {
-  document.head.appendChild(document.createElement('style')).textContent = SCALED_TEXT_CSS;
+  document.head.appendChild(document.createElement('style')).textContent = scaledTextCss;
 
   const observer = new MutationObserver((mutations) => {
     if (phone.getState().fontScale !== 1 && mutations.some(mayAffectText)) applyFontScale();

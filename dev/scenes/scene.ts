@@ -2,7 +2,7 @@ import type { Locator, Page } from 'playwright-core';
 import { startStubApi, type StubApi } from '../../mobile/test/stubApi/startStubApi';
 import { serializeStorage } from '../../mobile/test/support/storage';
 import { createTranslate, type Language, type Translate } from '@/locales/translate';
-import { DEFAULT_NOW_MS, type PhoneState } from '../fakes/phoneState';
+import { defaultNowMs, type PhoneState } from '../fakes/phoneState';
 import { screens, type AppOptions, type AppPage } from '../test/support/openApp';
 import type { Preview } from '../test/support/startPreview';
 import { marbellaOrigin } from './storedData';
@@ -69,7 +69,7 @@ export async function visitScene<Result>(
   variant: Variant,
   inspect: (app: AppPage) => Promise<Result>,
 ): Promise<Result> {
-  const stubApi = await startStubApi(() => scene.phone?.nowMs ?? DEFAULT_NOW_MS);
+  const stubApi = await startStubApi(() => scene.phone?.nowMs ?? defaultNowMs);
   scene.configureApi?.(stubApi);
   const app = await preview.openApp({
     ...variant,

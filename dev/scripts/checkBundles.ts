@@ -6,7 +6,7 @@ import { runScript } from './runScript';
 
 const platforms = ['ios', 'android'];
 const exportDirectory = path.join(outputDirectory, 'phone');
-const NON_PRODUCTION_PATH_PATTERN = /(^|\/)(dev|test|backend)\/|\.test\.tsx?$/;
+const nonProductionPathPattern = /(^|\/)(dev|test|backend)\/|\.test\.tsx?$/;
 
 async function listProjectSources(platform: string): Promise<string[]> {
   const directory = path.join(exportDirectory, '_expo/static/js', platform);
@@ -32,7 +32,7 @@ runScript(async () => {
     if (!sources.some((source) => source.endsWith('mobile/index.tsx'))) {
       throw new Error(`The ${platform} source map does not list mobile/index.tsx.`);
     }
-    const forbiddenSources = sources.filter((source) => NON_PRODUCTION_PATH_PATTERN.test(source));
+    const forbiddenSources = sources.filter((source) => nonProductionPathPattern.test(source));
     if (forbiddenSources.length > 0) {
       throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}.`);
     }

@@ -3,9 +3,9 @@ import { launchChromium } from './launchChromium';
 import { mobileDirectory } from './paths';
 import { runScript } from './runScript';
 
-const GOLD = '#d4a93f';
-const IVORY = '#ece9e1';
-const WHITE = '#ffffff';
+const gold = '#d4a93f';
+const ivory = '#ece9e1';
+const white = '#ffffff';
 
 /** Artwork is drawn around the origin of a 1000-unit square. */
 function drawFlag(color: string, poleWidth: number): string {
@@ -25,20 +25,20 @@ function drawEmblem(color: string, ballColor: string): string {
     <circle cx="-232" cy="258" r="40" fill="${ballColor}"/>`;
 }
 
-const emblem = drawEmblem(GOLD, IVORY);
+const emblem = drawEmblem(gold, ivory);
 const background = '<rect x="-500" y="-500" width="1000" height="1000"/>';
 
 // Android masks an adaptive icon to the central 61% and a splash icon to a circle.
 const icons = [
   { name: 'icon', size: 1024, scale: 1, artwork: background + emblem },
   { name: 'adaptive-icon', size: 1024, scale: 0.66, artwork: emblem },
-  { name: 'monochrome-icon', size: 1024, scale: 0.66, artwork: drawEmblem(WHITE, WHITE) },
+  { name: 'monochrome-icon', size: 1024, scale: 0.66, artwork: drawEmblem(white, white) },
   { name: 'splash-icon', size: 1024, scale: 1, artwork: emblem },
   {
     name: 'notification-icon',
     size: 96,
     scale: 1.35,
-    artwork: drawRing(WHITE, 220, 48) + drawFlag(WHITE, 60),
+    artwork: drawRing(white, 220, 48) + drawFlag(white, 60),
   },
 ];
 

@@ -15,7 +15,7 @@ const targets = {
   browser: { directory: devDirectory, defaultPort: '8082', expoArgs: ['--web', '--localhost'] },
 };
 
-const POLL_INTERVAL_MS = 250;
+const pollIntervalMs = 250;
 
 async function isPortInUse(port: string): Promise<boolean> {
   const socket = connect(Number(port), 'localhost');
@@ -75,7 +75,7 @@ async function startDevelopment(targetName: keyof typeof targets, args: string[]
     }),
   );
   // Expo starts last and owns the terminal's input, so its QR code and keys stay usable.
-  while (!isStopping && !(await isPortInUse(apiPort))) await sleep(POLL_INTERVAL_MS);
+  while (!isStopping && !(await isPortInUse(apiPort))) await sleep(pollIntervalMs);
   if (isStopping) return;
 
   superviseChild(

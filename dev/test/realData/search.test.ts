@@ -14,10 +14,10 @@ import {
 import { startPreview } from '../support/startPreview';
 
 const dataDirectory = process.env.REAL_DATA_DIRECTORY;
-const CHICAGO_TIME_ZONE = 'America/Chicago';
+const chicagoTimeZone = 'America/Chicago';
 
 // The phone's clock is fixed, so midnight during a test does not change its "tomorrow".
-const now = DateTime.now().setZone(CHICAGO_TIME_ZONE);
+const now = DateTime.now().setZone(chicagoTimeZone);
 const tomorrow = now.plus({ days: 1 });
 
 let database;
@@ -39,7 +39,7 @@ async function startTeeitupReplay() {
   const { year, month, day } = tomorrow;
   const reply = JSON.parse(text, (key, value) =>
     key === 'teetime'
-      ? DateTime.fromISO(value, { zone: CHICAGO_TIME_ZONE }).set({ year, month, day }).toUTC()
+      ? DateTime.fromISO(value, { zone: chicagoTimeZone }).set({ year, month, day }).toUTC()
       : value,
   );
   return serveOnLoopback((_request, response) => response.end(JSON.stringify(reply)));
@@ -57,12 +57,12 @@ async function addTeeitupIntegration(course) {
 async function findNearestCourse({ lat, lng }) {
   const response = await fetch(`${server.url}/courses?lat=${lat}&lng=${lng}&radiusKm=25`);
   const [course] = await response.json();
-  expect(course).toMatchObject({ timezone: CHICAGO_TIME_ZONE, availabilityMode: 'contactOnly' });
+  expect(course).toMatchObject({ timezone: chicagoTimeZone, availabilityMode: 'contactOnly' });
   return course;
 }
 
 async function openAppAtCourse({ lat, lng }) {
-  const app = await openApp({ position: { lat, lng }, timeZone: CHICAGO_TIME_ZONE });
+  const app = await openApp({ position: { lat, lng }, timeZone: chicagoTimeZone });
   await app.page.getByRole('button', { name: 'Use my location' }).click();
   return app;
 }

@@ -2,7 +2,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { launchChromium } from '../../scripts/launchChromium';
 import { findClippedText } from './findClippedText';
 
-const TEXT = 'Campo de Golf Las Golondrinas';
+const text = 'Campo de Golf Las Golondrinas';
 
 let browser;
 beforeAll(async () => {
@@ -13,7 +13,7 @@ afterAll(() => browser.close());
 async function findReasons(outerStyle, textStyle) {
   const page = await browser.newPage({ viewport: { width: 320, height: 568 } });
   await page.setContent(
-    `<div style="${outerStyle}"><div style="white-space:pre-wrap;${textStyle}">${TEXT}</div></div>`,
+    `<div style="${outerStyle}"><div style="white-space:pre-wrap;${textStyle}">${text}</div></div>`,
   );
   return (await findClippedText(page)).map((finding) => finding.reason);
 }

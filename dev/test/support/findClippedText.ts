@@ -7,13 +7,13 @@ export interface ClippedText {
 
 /** Runs in the page, so it can use nothing from outside its own body. */
 function measureText(): ClippedText[] {
-  const TOLERANCE_PX = 1.5;
-  const ICON_GLYPH_PATTERN = /^[\p{Private_Use}\s]*$/u;
+  const tolerancePx = 1.5;
+  const iconGlyphPattern = /^[\p{Private_Use}\s]*$/u;
   type Axis = 'x' | 'y';
 
   function isOutside(line: DOMRect, box: DOMRect, axis: Axis): boolean {
     if (axis === 'x') {
-      return line.left < box.left - TOLERANCE_PX || line.right > box.right + TOLERANCE_PX;
+      return line.left < box.left - tolerancePx || line.right > box.right + tolerancePx;
     }
     // A font's box includes blank space above and below its glyphs.
     const tolerance = line.height * 0.2;
@@ -57,7 +57,7 @@ function measureText(): ClippedText[] {
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     const text = node.textContent ?? '';
     const parent = node.parentElement;
-    if (!parent || ICON_GLYPH_PATTERN.test(text)) continue;
+    if (!parent || iconGlyphPattern.test(text)) continue;
     if (!parent.checkVisibility({ opacityProperty: true, visibilityProperty: true })) continue;
     const reason = findReason(node, parent, 'x') ?? findReason(node, parent, 'y');
     if (reason) findings.push({ text, reason });

@@ -26,7 +26,7 @@ export function SearchList({ header, introduction, ...props }: SearchListProps):
         ref={listRef}
         keyExtractor={(item) => item.course.id}
         initialNumToRender={initialRowCount}
-        windowSize={7}
+        windowSize={5}
         contentContainerStyle={styles.content}
         ItemSeparatorComponent={Separator}
         ListHeaderComponent={

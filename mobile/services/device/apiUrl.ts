@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 
-const DEFAULT_API_PORT = '4000';
+const defaultApiPort = '4000';
 
 /** `EXPO_PUBLIC_API_URL`, or else the computer that serves the development bundle. */
 export function getApiUrl(): string {
@@ -10,5 +10,5 @@ export function getApiUrl(): string {
   const hostUri = Constants.expoConfig?.hostUri;
   if (!hostUri) throw new Error('EXPO_PUBLIC_API_URL must be set when a release is built.');
   const { hostname } = new URL(`http://${hostUri}`);
-  return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT || DEFAULT_API_PORT}`;
+  return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT || defaultApiPort}`;
 }

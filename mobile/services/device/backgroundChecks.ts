@@ -1,13 +1,13 @@
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 
-const TASK_NAME = 'check-alerts';
+const taskName = 'check-alerts';
 /** The shortest interval that Android allows. Both systems may wait much longer. */
-const MINIMUM_INTERVAL_MINUTES = 15;
+const minimumIntervalMinutes = 15;
 
 /** Must be called at module scope: the system runs the task without rendering any component. */
 export function defineBackgroundCheck(runCheck: () => Promise<unknown>): void {
-  TaskManager.defineTask(TASK_NAME, async () => {
+  TaskManager.defineTask(taskName, async () => {
     try {
       await runCheck();
       return BackgroundTask.BackgroundTaskResult.Success;
@@ -23,10 +23,10 @@ export async function setBackgroundChecksEnabled(isEnabled: boolean): Promise<vo
   if (status !== BackgroundTask.BackgroundTaskStatus.Available) return;
 
   if (isEnabled) {
-    await BackgroundTask.registerTaskAsync(TASK_NAME, {
-      minimumInterval: MINIMUM_INTERVAL_MINUTES,
+    await BackgroundTask.registerTaskAsync(taskName, {
+      minimumInterval: minimumIntervalMinutes,
     });
   } else {
-    await BackgroundTask.unregisterTaskAsync(TASK_NAME);
+    await BackgroundTask.unregisterTaskAsync(taskName);
   }
 }

@@ -1,13 +1,13 @@
 import * as Location from 'expo-location';
 import type { Coordinates, Services } from '../types';
 
-const POSITION_TIMEOUT_MS = 8_000;
-const MAX_POSITION_AGE_MS = 5 * 60_000;
+const positionTimeoutMs = 8_000;
+const maxPositionAgeMs = 5 * 60_000;
 
 async function readPosition(): Promise<Coordinates | null> {
   if (!(await Location.hasServicesEnabledAsync())) return null;
   const { coords } =
-    (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+    (await Location.getLastKnownPositionAsync({ maxAge: maxPositionAgeMs })) ??
     (await Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.Balanced,
       // Android would otherwise show its accuracy dialog again each time the app resumes.
@@ -19,7 +19,7 @@ async function readPosition(): Promise<Coordinates | null> {
 /** expo-location has no timeout option, and rejects when permission or a fix is unavailable. */
 function getPosition(): Promise<Coordinates | null> {
   return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    const timer = setTimeout(() => resolve(null), positionTimeoutMs);
     void readPosition()
       .then(resolve, () => resolve(null))
       .finally(() => clearTimeout(timer));

@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { Services } from '../types';
 
-const CHANNEL_ID = 'alerts';
+const channelId = 'alerts';
 
 /** Alerts are also checked on resume, and by default a foreground notification is not shown. */
 export function showForegroundNotifications(): void {
@@ -21,7 +21,7 @@ export const notifications: Services['notifications'] = {
   requestPermission: async (channelName) => {
     // Android 13 shows the prompt only after a channel exists.
     if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      await Notifications.setNotificationChannelAsync(channelId, {
         name: channelName,
         importance: Notifications.AndroidImportance.HIGH,
       });
@@ -32,7 +32,7 @@ export const notifications: Services['notifications'] = {
   post: async ({ title, body, path }) => {
     await Notifications.scheduleNotificationAsync({
       content: { title, body, sound: true, data: { path } },
-      trigger: Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null,
+      trigger: Platform.OS === 'android' ? { channelId } : null,
     });
   },
 

@@ -2,11 +2,11 @@ import { getDistance } from 'geolib';
 import type { Course, Place, Route } from '@/api/generated';
 import type { Coordinates } from '@/services/types';
 
-const MAX_COURSE_COUNT = 100;
-const MAX_PLACE_COUNT = 10;
+const maxCourseCount = 100;
+const maxPlaceCount = 10;
 /** Differs from the app's estimate of 1.3, so a test can distinguish the two. */
-const ROAD_FACTOR = 1.28;
-const METERS_PER_SECOND = 12;
+const roadFactor = 1.28;
+const metersPerSecond = 12;
 
 export type Query = Record<string, string | undefined>;
 
@@ -24,7 +24,7 @@ export function findCourses(courses: Course[], query: Query): Course[] {
     .filter((course) => !types || types.includes(course.type ?? 'unknown'))
     .filter(isListed)
     .sort((first, second) => getDistance(origin, first) - getDistance(origin, second))
-    .slice(0, MAX_COURSE_COUNT);
+    .slice(0, maxCourseCount);
 }
 
 function foldText(text: string): string {
@@ -37,7 +37,7 @@ function foldText(text: string): string {
 export function findPlaces(places: Place[], text: string): Place[] {
   return places
     .filter((place) => foldText(place.name).includes(foldText(text)))
-    .slice(0, MAX_PLACE_COUNT);
+    .slice(0, maxPlaceCount);
 }
 
 export function parsePosition(text: string): Coordinates {
@@ -47,6 +47,6 @@ export function parsePosition(text: string): Coordinates {
 
 /** `from` and `to` are "lat,lng". */
 export function createRoute(from: string, to: string): Route {
-  const meters = Math.round(getDistance(parsePosition(from), parsePosition(to)) * ROAD_FACTOR);
-  return { meters, durationSeconds: Math.round(meters / METERS_PER_SECOND) };
+  const meters = Math.round(getDistance(parsePosition(from), parsePosition(to)) * roadFactor);
+  return { meters, durationSeconds: Math.round(meters / metersPerSecond) };
 }

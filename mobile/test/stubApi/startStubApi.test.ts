@@ -2,7 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 import { courses } from './fixtures';
 import { startStubApi } from './startStubApi';
 
-const MARBELLA_SEARCH = '/courses?lat=36.5101&lng=-4.8825';
+const marbellaSearch = '/courses?lat=36.5101&lng=-4.8825';
 
 let stubApi;
 beforeEach(async () => {
@@ -20,11 +20,11 @@ test('lists the public courses within the radius, nearest first', async () => {
     .filter((course) => ![privateClub, distant, cordoba, scottsdale].includes(course))
     .map((course) => course.id);
 
-  expect(await getIds(MARBELLA_SEARCH)).toEqual(expectedIds);
+  expect(await getIds(marbellaSearch)).toEqual(expectedIds);
 });
 
 test('filters courses by type, where unknown means no type', async () => {
-  expect(await getIds(`${MARBELLA_SEARCH}&types=nine,unknown`)).toEqual([
+  expect(await getIds(`${marbellaSearch}&types=nine,unknown`)).toEqual([
     courses.nineHole.id,
     courses.noContacts.id,
   ]);

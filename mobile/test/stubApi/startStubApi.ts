@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import cors from 'cors';
 import express, { type Response } from 'express';
-import { DEFAULT_NOW_MS } from '../../../dev/fakes/phoneState';
+import { defaultNowMs } from '../../../dev/fakes/phoneState';
 import {
   createProblem,
   createReply,
@@ -63,7 +63,7 @@ function sendReply(response: Response, { status, body }: Reply): void {
 }
 
 /** Serves the fixtures on a free loopback port. */
-export async function startStubApi(getNowMs = (): number => DEFAULT_NOW_MS): Promise<StubApi> {
+export async function startStubApi(getNowMs = (): number => defaultNowMs): Promise<StubApi> {
   const data = createStubData(getNowMs);
   const requests: RecordedRequest[] = [];
   const faults = new Set<Fault>();

@@ -4,10 +4,10 @@ import { createLocalization } from '@/lib/localization';
 import { createManualOrigin } from '@/lib/origin';
 import { buildResultItem, type ResultItem } from '@/lib/results';
 import type { LocalePreferences } from '@/services/types';
-import { DEFAULT_NOW_MS, defaultPhoneState } from '../../../dev/fakes/phoneState';
+import { defaultNowMs, defaultPhoneState } from '../../../dev/fakes/phoneState';
 import { courses, createCourse, createTeeTimes, places, type Slot } from '../stubApi/fixtures';
 
-export const nowMs = DEFAULT_NOW_MS;
+export const nowMs = defaultNowMs;
 export const today = '2027-01-14';
 export const tomorrow = '2027-01-15';
 export const minuteMs = 60_000;

@@ -8,7 +8,7 @@ import { createTileUrlTemplate } from './mapConfig';
 import { PinMarker } from './PinMarker';
 import { getBoundingRegion } from './region';
 
-const LOGO_MARGIN = 8;
+const logoMargin = 8;
 
 export function DeviceMapView(props: MapViewProps): ReactElement {
   const { pins, colorScheme, isInteractive, bottomInset, onPinPress } = props;
@@ -55,7 +55,7 @@ export function DeviceMapView(props: MapViewProps): ReactElement {
         accessible
         role="img"
         aria-label="Mapbox"
-        style={[styles.logo, { bottom: bottomInset + LOGO_MARGIN }]}
+        style={[styles.logo, { bottom: bottomInset + logoMargin }]}
       >
         <LocalSvg asset={mapboxLogo} width={88} height={23} />
       </View>
@@ -66,5 +66,5 @@ export function DeviceMapView(props: MapViewProps): ReactElement {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   // The bottom left corner holds Apple's or Google's own notice.
-  logo: { position: 'absolute', right: LOGO_MARGIN, pointerEvents: 'none' },
+  logo: { position: 'absolute', right: logoMargin, pointerEvents: 'none' },
 });

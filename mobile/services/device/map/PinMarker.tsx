@@ -3,8 +3,8 @@ import { Marker } from 'react-native-maps';
 import type { MapPin } from '../../types';
 
 /** Long enough for new content to be laid out and drawn. */
-const REDRAW_DURATION_MS = 500;
-const CENTER = { x: 0.5, y: 0.5 };
+const redrawDurationMs = 500;
+const center = { x: 0.5, y: 0.5 };
 
 interface PinMarkerProps {
   pin: MapPin;
@@ -16,7 +16,7 @@ export function PinMarker({ pin, onPress }: PinMarkerProps): ReactElement {
   const [drawnContentKey, setDrawnContentKey] = useState<string>();
 
   useEffect(() => {
-    const timer = setTimeout(() => setDrawnContentKey(pin.contentKey), REDRAW_DURATION_MS);
+    const timer = setTimeout(() => setDrawnContentKey(pin.contentKey), redrawDurationMs);
     return () => clearTimeout(timer);
   }, [pin.contentKey]);
 
@@ -24,7 +24,7 @@ export function PinMarker({ pin, onPress }: PinMarkerProps): ReactElement {
     <Marker
       identifier={pin.id}
       coordinate={{ latitude: pin.lat, longitude: pin.lng }}
-      anchor={CENTER}
+      anchor={center}
       zIndex={pin.zIndex}
       tracksViewChanges={drawnContentKey !== pin.contentKey}
       accessibilityLabel={pin.accessibilityLabel}

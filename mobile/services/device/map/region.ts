@@ -2,9 +2,9 @@ import type { Region } from 'react-native-maps';
 import type { Coordinates } from '../../types';
 
 /** About 2 km, so that a single pin keeps its surroundings. */
-const MINIMUM_SPAN_DEGREES = 0.02;
+const minimumSpanDegrees = 0.02;
 /** Leaves room for the labels of the outermost pins. */
-const PADDING_FACTOR = 1.35;
+const paddingFactor = 1.35;
 
 function wrapLongitude(degrees: number): number {
   return ((degrees + 540) % 360) - 180;
@@ -13,7 +13,7 @@ function wrapLongitude(degrees: number): number {
 function getRange(values: number[]): { center: number; span: number } {
   const minimum = Math.min(...values);
   const maximum = Math.max(...values);
-  const span = Math.max((maximum - minimum) * PADDING_FACTOR, MINIMUM_SPAN_DEGREES);
+  const span = Math.max((maximum - minimum) * paddingFactor, minimumSpanDegrees);
   return { center: (minimum + maximum) / 2, span };
 }
 
