@@ -23,7 +23,7 @@ export const maxCourseCount = 100;
 export const playerCountSchema = z.int().min(1).max(4);
 export const radiusKmSchema = z.number().min(minRadiusKm).max(maxRadiusKm);
 
-export const filtersSchema = z.object({
+const filtersSchema = z.object({
   /** Null means today at the origin, so that an open search follows the date past midnight. */
   date: z.iso.date().nullable(),
   timeFrom: z.iso.time(),

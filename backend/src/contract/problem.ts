@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Every error that the API can return, by its stable code. */
-export const problemTypes = {
+const problemTypes = {
   invalidParameter: { status: 400, title: 'Invalid parameter' },
   malformedRequest: { status: 400, title: 'Malformed request' },
   endpointNotFound: { status: 404, title: 'Endpoint not found' },
