@@ -1,10 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useLayout } from '@/hooks/useLayout';
 import { createThemedStyles, useColors, useThemeScheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Stacks';
+import { Column, Row } from './Stacks';
+import { Text } from './Text';
 
 interface TextFieldProps extends TextInputProps {
   label: string;
@@ -12,26 +14,42 @@ interface TextFieldProps extends TextInputProps {
   accessory?: ReactNode;
 }
 
-export function TextField({ label, icon, accessory, ...props }: TextFieldProps): ReactNode {
+/** A placeholder cannot wrap, so at large text it is shown below the field. */
+export function TextField({
+  label,
+  icon,
+  accessory,
+  placeholder,
+  ...props
+}: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
   const scheme = useThemeScheme();
+  const { isLargeText } = useLayout();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <Row style={[styles.field, isFocused && styles.focused]}>
-      <Icon name={icon} color="textMuted" />
-      <TextInput
-        aria-label={label}
-        keyboardAppearance={scheme}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accentFill}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={styles.input}
-        {...props}
-      />
-      {accessory}
-    </Row>
+    <Column gap="xs">
+      <Row style={[styles.field, isFocused && styles.focused]}>
+        <Icon name={icon} color="textMuted" />
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={scheme}
+          placeholder={isLargeText ? undefined : placeholder}
+          placeholderTextColor={colors.textMuted}
+          selectionColor={colors.accentFill}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={styles.input}
+          {...props}
+        />
+        {accessory}
+      </Row>
+      {isLargeText && !props.value && (
+        <Text variant="secondary" color="textMuted">
+          {placeholder}
+        </Text>
+      )}
+    </Column>
   );
 }
 
