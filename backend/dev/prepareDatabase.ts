@@ -7,12 +7,12 @@ import { getErrorMessage } from '../src/errors.ts';
 import { seedDemoCourses } from './seed/courses.ts';
 import { seedPlaces } from './seed/places.ts';
 
-const UNDEFINED_DATABASE_SQLSTATE = '3D000';
+const undefinedDatabaseSqlstate = '3D000';
 
 async function isDatabaseMissing(pool: pg.Pool): Promise<boolean> {
   return pool.query('SELECT 1').then(
     () => false,
-    (error) => error instanceof pg.DatabaseError && error.code === UNDEFINED_DATABASE_SQLSTATE,
+    (error) => error instanceof pg.DatabaseError && error.code === undefinedDatabaseSqlstate,
   );
 }
 

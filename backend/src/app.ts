@@ -18,7 +18,7 @@ import { createTeeTimesRouter } from './routes/teeTimes.ts';
 import type { RoutingClient } from './routing/types.ts';
 
 /** A batch of tee times is over 1 MB. These levels take a third of the default time or less. */
-const COMPRESSION_OPTIONS = {
+const compressionOptions = {
   level: 3,
   brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } },
 };
@@ -48,7 +48,7 @@ export function createApp({ config, db, availability, routing, logger }: AppDepe
 
   app.use(createRequestLog(logger));
   app.use(createRateLimit(config.RATE_LIMIT_PER_MINUTE));
-  app.use(compression(COMPRESSION_OPTIONS));
+  app.use(compression(compressionOptions));
   app.use(createCatalogueRouter(db, availability));
   app.use(createTeeTimesRouter(availability));
   app.use(createRoutingRouter(routing));

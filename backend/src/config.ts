@@ -3,11 +3,11 @@ import { z } from 'zod';
 
 export type Environment = Record<string, string | undefined>;
 
-const DATABASE_URL_HINT =
+const databaseUrlHint =
   'set it to a PostgreSQL address such as postgres://user:password@localhost:5432/teeward';
 
 const databaseSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: DATABASE_URL_HINT }),
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: databaseUrlHint }),
 });
 
 const commaSeparatedSchema = z.string().transform((text) => text.split(/\s*,\s*/));

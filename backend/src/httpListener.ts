@@ -4,9 +4,9 @@ import type { AddressInfo } from 'node:net';
 import { getErrorMessage } from './errors.ts';
 
 /** Longer than the 60 s idle timeout of common load balancers, so they close first. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-const DRAIN_TIMEOUT_MS = 10_000;
-const IDLE_CHECK_INTERVAL_MS = 50;
+const keepAliveTimeoutMs = 65_000;
+const drainTimeoutMs = 10_000;
+const idleCheckIntervalMs = 50;
 
 export interface HttpListener {
   port: number;
@@ -19,7 +19,7 @@ export async function startHttpListener(
   host: string,
   port: number,
 ): Promise<HttpListener> {
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, handler);
+  const server = createServer({ keepAliveTimeout: keepAliveTimeoutMs }, handler);
   try {
     await once(server.listen(port, host), 'listening');
   } catch (error) {
@@ -32,8 +32,8 @@ export async function startHttpListener(
 
   async function close(): Promise<void> {
     // `server.close` ends only the connections that are idle at that moment.
-    const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
-    const drainTimer = setTimeout(() => server.closeAllConnections(), DRAIN_TIMEOUT_MS);
+    const idleTimer = setInterval(() => server.closeIdleConnections(), idleCheckIntervalMs);
+    const drainTimer = setTimeout(() => server.closeAllConnections(), drainTimeoutMs);
     await once(server.close(), 'close');
     clearInterval(idleTimer);
     clearTimeout(drainTimer);

@@ -11,7 +11,7 @@ import type { AdapterRegistry } from './providers/types.ts';
 import { createValhallaClient } from './routing/valhallaClient.ts';
 
 /** Bounds the wait for a connection and for a query, so a lost database gives quick 503s. */
-const DATABASE_TIMEOUT_MS = 3000;
+const databaseTimeoutMs = 3000;
 
 export interface ServerOptions {
   config: Config;
@@ -33,9 +33,9 @@ export async function startServer({
     max: config.DATABASE_POOL_SIZE,
     // Idle connections stay open: opening them again would delay the first search after a pause.
     idleTimeoutMillis: 0,
-    connectionTimeoutMillis: DATABASE_TIMEOUT_MS,
-    query_timeout: DATABASE_TIMEOUT_MS,
-    statement_timeout: DATABASE_TIMEOUT_MS,
+    connectionTimeoutMillis: databaseTimeoutMs,
+    query_timeout: databaseTimeoutMs,
+    statement_timeout: databaseTimeoutMs,
     // The server writes only leases, cached tee times and statuses, so no commit waits for the disk.
     options: '-c synchronous_commit=off',
   });

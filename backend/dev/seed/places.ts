@@ -5,8 +5,8 @@ import { readTowns } from '../../src/importers/places/geonames.ts';
 import { importPlaces } from '../../src/importers/places/importPlaces.ts';
 
 // The seed delays the first start, so it leaves out villages and the other names of small towns.
-const MIN_POPULATION = 2000;
-const MIN_POPULATION_FOR_ALTERNATE_NAMES = 100_000;
+const minPopulation = 2000;
+const minPopulationForAlternateNames = 100_000;
 
 const require = createRequire(import.meta.url);
 
@@ -20,11 +20,9 @@ export async function seedPlaces(pool: pg.Pool): Promise<void> {
   ];
   await importPlaces(pool, {
     towns: towns
-      .filter((town) => town.population >= MIN_POPULATION)
+      .filter((town) => town.population >= minPopulation)
       .map((town) =>
-        town.population >= MIN_POPULATION_FOR_ALTERNATE_NAMES
-          ? town
-          : { ...town, alternateNames: [] },
+        town.population >= minPopulationForAlternateNames ? town : { ...town, alternateNames: [] },
       ),
     divisionNames: new Map(divisions.map(({ code, name }) => [code, name])),
     postalRows: [],

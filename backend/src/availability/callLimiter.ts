@@ -1,10 +1,10 @@
 import PQueue from 'p-queue';
 import { ProviderError } from '../providers/providerError.ts';
 
-const DEFAULT_RETRY_AFTER_MS = 60_000;
-const MAX_RETRY_AFTER_MS = 3_600_000;
+const defaultRetryAfterMs = 60_000;
+const maxRetryAfterMs = 3_600_000;
 /** During a longer pause a call fails at once, since it could not finish before its timeout. */
-const MAX_PAUSE_WAIT_MS = 3000;
+const maxPauseWaitMs = 3000;
 
 /** Holds one provider's HTTP calls to its rate limit and to its `Retry-After`. */
 export class CallLimiter {
@@ -24,7 +24,7 @@ export class CallLimiter {
 
   async run<Result>(call: () => Promise<Result>, signal: AbortSignal): Promise<Result> {
     const pauseMs = this.resumeAtMs - Date.now();
-    if (pauseMs > MAX_PAUSE_WAIT_MS) {
+    if (pauseMs > maxPauseWaitMs) {
       const message = `The provider answered 429; calls resume in ${Math.ceil(pauseMs / 1000)} s.`;
       throw new ProviderError('rateLimited', message);
     }
@@ -39,8 +39,8 @@ export class CallLimiter {
     }
   }
 
-  private pause(retryAfterMs = DEFAULT_RETRY_AFTER_MS): void {
-    const pauseMs = Math.min(retryAfterMs, MAX_RETRY_AFTER_MS);
+  private pause(retryAfterMs = defaultRetryAfterMs): void {
+    const pauseMs = Math.min(retryAfterMs, maxRetryAfterMs);
     if (Date.now() + pauseMs <= this.resumeAtMs) return;
     this.resumeAtMs = Date.now() + pauseMs;
     this.queue.pause();

@@ -1,13 +1,13 @@
 import { DateTime } from 'luxon';
 import { ProblemError } from '../contract/problem.ts';
-import { SEARCH_RANGE_DAYS } from '../contract/requests.ts';
+import { searchRangeDays } from '../contract/requests.ts';
 import { memoize } from '../memoize.ts';
 
 /** Across a time zone border, today at the search origin differs from today at the course. */
-const SLACK_DAYS = 1;
-const NEAR_DATE_CACHE_SECONDS = 120;
-const LATER_DATE_CACHE_SECONDS = 300;
-const MS_PER_MINUTE = 60_000;
+const dateToleranceDays = 1;
+const nearDateCacheSeconds = 120;
+const laterDateCacheSeconds = 300;
+const msPerMinute = 60_000;
 
 /** Inclusive bounds, as YYYY-MM-DD. */
 export interface DateRange {
@@ -17,19 +17,19 @@ export interface DateRange {
 
 // A time zone lookup is slow, and a search makes the same ones for each of its courses.
 const getLocalDateAtMinute = memoize((epochMinute: number, timezone: string, dayOffset: number) =>
-  DateTime.fromMillis(epochMinute * MS_PER_MINUTE, { zone: timezone })
+  DateTime.fromMillis(epochMinute * msPerMinute, { zone: timezone })
     .plus({ days: dayOffset })
     .toFormat('yyyy-MM-dd'),
 );
 
 function getLocalDate(now: Date, timezone: string, dayOffset: number): string {
-  return getLocalDateAtMinute(Math.floor(now.getTime() / MS_PER_MINUTE), timezone, dayOffset);
+  return getLocalDateAtMinute(Math.floor(now.getTime() / msPerMinute), timezone, dayOffset);
 }
 
 export function getCourseDateRange(now: Date, timezone: string): DateRange {
   return {
-    firstDate: getLocalDate(now, timezone, -SLACK_DAYS),
-    lastDate: getLocalDate(now, timezone, SEARCH_RANGE_DAYS + SLACK_DAYS),
+    firstDate: getLocalDate(now, timezone, -dateToleranceDays),
+    lastDate: getLocalDate(now, timezone, searchRangeDays + dateToleranceDays),
   };
 }
 
@@ -53,5 +53,5 @@ export function assertDateInRange(date: string, range: DateRange): void {
 
 export function getCacheSeconds(date: string, now: Date, timezone: string): number {
   const tomorrow = getLocalDate(now, timezone, 1);
-  return date <= tomorrow ? NEAR_DATE_CACHE_SECONDS : LATER_DATE_CACHE_SECONDS;
+  return date <= tomorrow ? nearDateCacheSeconds : laterDateCacheSeconds;
 }

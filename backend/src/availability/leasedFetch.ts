@@ -16,7 +16,7 @@ import type { AvailabilityContext } from './context.ts';
 import { getCacheSeconds } from './dates.ts';
 import type { Provider } from './providerDirectory.ts';
 
-const RENEWALS_PER_LEASE_DURATION = 3;
+const renewalsPerLeaseDuration = 3;
 
 export interface RefreshTarget {
   integration: Integration;
@@ -77,7 +77,7 @@ export async function fetchUnderLease(
     renewLease(db, lease, leaseDurationMs).catch((error: unknown) =>
       logger.warn({ err: error, courseId: lease.courseId }, 'Lease renewal failed'),
     );
-  }, leaseDurationMs / RENEWALS_PER_LEASE_DURATION);
+  }, leaseDurationMs / renewalsPerLeaseDuration);
   try {
     return { lease, outcome: await fetchOutcome(context, provider, target, onLastReply) };
   } finally {

@@ -6,8 +6,8 @@ import { CallLimiter } from './callLimiter.ts';
 import { ProviderCircuit } from './providerCircuit.ts';
 import type { AvailabilitySettings } from './settings.ts';
 
-const PREFETCH_PRIORITY = 0;
-const AWAITED_PRIORITY = 1;
+const prefetchPriority = 0;
+const awaitedPriority = 1;
 
 type FetchControls = Pick<TeeTimeRequest, 'signal' | 'throttle'>;
 
@@ -41,7 +41,7 @@ export class ProviderGateway {
         const isStillPrefetch = this.queuedPrefetchIds.delete(id);
         return isStillPrefetch && this.callLimiter.isDelayingCalls ? undefined : task(releaseSlot);
       },
-      { id, priority: PREFETCH_PRIORITY },
+      { id, priority: prefetchPriority },
     );
   }
 
@@ -50,12 +50,12 @@ export class ProviderGateway {
     if (this.queue.size - this.queuedPrefetchIds.size >= this.settings.maxQueueSize) {
       throw new ProviderError('rateLimited', "The provider's queue is full.");
     }
-    return this.enqueue(task, { priority: AWAITED_PRIORITY });
+    return this.enqueue(task, { priority: awaitedPriority });
   }
 
   /** Does nothing unless `id` is a prefetch that has not started. */
   promotePrefetch(id: string): void {
-    if (this.queuedPrefetchIds.delete(id)) this.queue.setPriority(id, AWAITED_PRIORITY);
+    if (this.queuedPrefetchIds.delete(id)) this.queue.setPriority(id, awaitedPriority);
   }
 
   /** Runs one adapter fetch under the circuit breaker, the timeout and the rate limit. */

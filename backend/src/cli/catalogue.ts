@@ -5,7 +5,7 @@ import { normalizeWebsite } from '../importers/courses/contacts.ts';
 import { parseCourseFile } from '../importers/courses/formats/parseCourseFile.ts';
 import { importCourses } from '../importers/courses/importCourses.ts';
 import { removeSource } from '../importers/courses/removeSource.ts';
-import { OPENSTREETMAP_CREDIT } from '../importers/credits.ts';
+import { openstreetmapCredit } from '../importers/credits.ts';
 import { ImportError } from '../importers/importError.ts';
 import { readInputText } from '../importers/inputFile.ts';
 import { readGazetteer } from '../importers/places/geonames.ts';
@@ -35,7 +35,7 @@ function parseCredit({
   license,
   attributionUrl,
 }: ImportCoursesFlags): Credit | undefined {
-  if (osm) return OPENSTREETMAP_CREDIT;
+  if (osm) return openstreetmapCredit;
   if (!attribution) {
     if (license || attributionUrl)
       throw new ImportError('--license and --attribution-url need --attribution.');

@@ -2,12 +2,12 @@ import { groupBy } from '../importers/collections.ts';
 import type { ImportReport } from '../importers/courses/importCourses.ts';
 import { cleanText } from '../importers/text.ts';
 
-const MAX_WARNING_COUNT = 20;
+const maxWarningCount = 20;
 
 /** The lines that end `import-courses`. Without `isVerbose`, only invalid rows are listed. */
 export function formatImportReport(report: ImportReport, isVerbose: boolean): string[] {
   const { added, updated, merged, unchanged, skippedRows, warnings } = report;
-  const shownWarnings = isVerbose ? warnings : warnings.slice(0, MAX_WARNING_COUNT);
+  const shownWarnings = isVerbose ? warnings : warnings.slice(0, maxWarningCount);
   const hiddenWarningCount = warnings.length - shownWarnings.length;
   const skippedByReason = [...groupBy(skippedRows, ({ reason }) => reason)].toSorted(
     ([, a], [, b]) => b.length - a.length,

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 import { courseTypeSchema } from './course.ts';
 
-export const MAX_COURSE_COUNT = 100;
-export const SEARCH_RANGE_DAYS = 14;
+export const maxCourseCount = 100;
+export const searchRangeDays = 14;
 
-const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+const decimalPattern = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 
 /** Unlike `z.coerce.number()`, this refuses "" and "0x10". */
 function fromDecimalText<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema>> {
   const parseDecimal = (value: unknown): unknown =>
-    typeof value === 'string' && DECIMAL_PATTERN.test(value) ? Number(value) : value;
+    typeof value === 'string' && decimalPattern.test(value) ? Number(value) : value;
   return z.preprocess(parseDecimal, schema).nonoptional();
 }
 
@@ -21,10 +21,7 @@ function fromListText<Item>(
   return z
     .string()
     .transform((text): unknown[] => text.split(separator))
-    .refine(
-      (items) => items.length <= MAX_COURSE_COUNT,
-      `expected at most ${MAX_COURSE_COUNT} items`,
-    )
+    .refine((items) => items.length <= maxCourseCount, `expected at most ${maxCourseCount} items`)
     .pipe(z.array(itemSchema));
 }
 
@@ -47,7 +44,7 @@ const positionSchema = z
 
 const dateSchema = z.iso
   .date('expected a date as YYYY-MM-DD')
-  .describe(`Course-local date, from today to ${SEARCH_RANGE_DAYS} days ahead.`);
+  .describe(`Course-local date, from today to ${searchRangeDays} days ahead.`);
 
 const courseTypeFilterSchema = z.enum([...courseTypeSchema.options, 'unknown']);
 
@@ -85,7 +82,7 @@ export const courseTeeTimesQuerySchema = z.object({
 export const cachedTeeTimesQuerySchema = z.object({
   date: dateSchema,
   courseIds: fromListText(courseIdSchema, ',').describe(
-    `Comma-separated, at most ${MAX_COURSE_COUNT}. Refreshes start in this order.`,
+    `Comma-separated, at most ${maxCourseCount}. Refreshes start in this order.`,
   ),
 });
 
@@ -112,7 +109,7 @@ export const routeQuerySchema = z.object({
 export const routesQuerySchema = z.object({
   from: positionSchema.describe('lat,lng'),
   to: fromListText(positionSchema, ';').describe(
-    `lat,lng;lat,lng… with at most ${MAX_COURSE_COUNT} destinations.`,
+    `lat,lng;lat,lng… with at most ${maxCourseCount} destinations.`,
   ),
 });
 

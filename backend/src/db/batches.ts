@@ -1,6 +1,6 @@
 import type { Queryable } from './queryable.ts';
 
-const BATCH_ROW_COUNT = 5000;
+const batchRowCount = 5000;
 
 /** Runs `sql` once per batch of `rows`, with the batch as a JSON array in $1. */
 export async function queryInBatches(
@@ -8,7 +8,7 @@ export async function queryInBatches(
   sql: string,
   rows: readonly object[],
 ): Promise<void> {
-  for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
-    await db.query(sql, [JSON.stringify(rows.slice(index, index + BATCH_ROW_COUNT))]);
+  for (let index = 0; index < rows.length; index += batchRowCount) {
+    await db.query(sql, [JSON.stringify(rows.slice(index, index + batchRowCount))]);
   }
 }

@@ -1,13 +1,13 @@
 import type { Course } from '../contract/course.ts';
 import { ProblemError } from '../contract/problem.ts';
-import { MAX_COURSE_COUNT, type CoursesQuery } from '../contract/requests.ts';
+import { maxCourseCount, type CoursesQuery } from '../contract/requests.ts';
 import type { Queryable } from './queryable.ts';
 
 /** Over the cap, this many nearest courses are kept whether or not they are live. */
-const NEAREST_COURSE_COUNT = 50;
-const MEAN_EARTH_RADIUS_METERS = 6_371_008.8;
+const nearestCourseCount = 50;
+const meanEarthRadiusMeters = 6_371_008.8;
 
-const COURSE_COLUMNS = `
+const courseColumns = `
   courses.id, courses.name, courses.lat, courses.lng, courses.address, courses.municipality,
   courses.province, courses.country_code AS "countryCode", courses.phone, courses.website,
   courses.email, courses.holes, courses.par, courses.type, courses.access, courses.facilities,
@@ -17,10 +17,10 @@ const COURSE_COLUMNS = `
 
 // The box uses the index; it is 1% larger because earthdistance assumes a larger sphere. The
 // haversine formula then gives the exact distance at a fraction of earth_distance's cost.
-const COURSES_WITHIN_RADIUS_SQL = `
+const coursesWithinRadiusSql = `
   WITH candidates AS (
     SELECT courses.id, integrations.course_id IS NOT NULL AS is_live,
-           2 * ${MEAN_EARTH_RADIUS_METERS}::float8 * asin(sqrt(
+           2 * ${meanEarthRadiusMeters}::float8 * asin(sqrt(
              sind((courses.lat - $1) / 2) ^ 2
              + cosd($1) * cosd(courses.lat) * sind((courses.lng - $2) / 2) ^ 2
            )) AS meters
@@ -36,10 +36,10 @@ const COURSES_WITHIN_RADIUS_SQL = `
   ), kept AS (
     SELECT id, distance_rank
     FROM ranked
-    ORDER BY distance_rank > ${NEAREST_COURSE_COUNT}, NOT is_live, distance_rank
-    LIMIT ${MAX_COURSE_COUNT}
+    ORDER BY distance_rank > ${nearestCourseCount}, NOT is_live, distance_rank
+    LIMIT ${maxCourseCount}
   )
-  SELECT ${COURSE_COLUMNS}
+  SELECT ${courseColumns}
   FROM kept
   JOIN courses USING (id)
   LEFT JOIN integrations ON integrations.course_id = courses.id
@@ -57,7 +57,7 @@ export async function findCoursesWithinRadius(
   const { rows } = await db.query<Course>({
     // Prepared once per connection, since planning costs more than the query.
     name: 'findCoursesWithinRadius',
-    text: COURSES_WITHIN_RADIUS_SQL,
+    text: coursesWithinRadiusSql,
     values: [roundDegrees(lat), roundDegrees(lng), radiusKm * 1000, types, includePrivate],
   });
   return rows;
@@ -65,7 +65,7 @@ export async function findCoursesWithinRadius(
 
 export async function getCourse(db: Queryable, id: string): Promise<Course> {
   const { rows } = await db.query<Course>(
-    `SELECT ${COURSE_COLUMNS}
+    `SELECT ${courseColumns}
      FROM courses
      LEFT JOIN integrations ON integrations.course_id = courses.id
      WHERE courses.id = $1`,

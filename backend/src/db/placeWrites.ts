@@ -30,12 +30,12 @@ export interface Town extends Pick<Place, 'name' | 'countryCode' | 'lat' | 'lng'
   regionCode: string;
 }
 
-const LATER_WORD_PENALTY = 4;
+const laterWordPenalty = 4;
 /** A large city's other names are translations in use; a small town's are mostly historical. */
-const ALTERNATE_NAME_PENALTY_SQL = 'CASE WHEN population >= 100000 THEN 5 ELSE 7 END';
+const alternateNamePenaltySql = 'CASE WHEN population >= 100000 THEN 5 ELSE 7 END';
 
 // The keys are inserted in index order, which is faster and keeps a prefix's rows together.
-const INSERT_STAGED_PLACES_SQL = `
+const insertStagedPlacesSql = `
   INSERT INTO places (id, name, kind, region, country_code, lat, lng, timezone, population,
     course_province, region_code, qualifiers, checksum)
   WITH areas AS MATERIALIZED (
@@ -47,9 +47,9 @@ const INSERT_STAGED_PLACES_SQL = `
 
   INSERT INTO place_search_keys (key, weight, is_alternate, place_id)
   SELECT key, least(31, round(4 * log(population + 100.0::float8))) - min(penalty),
-    min(penalty) > ${LATER_WORD_PENALTY}, id
+    min(penalty) > ${laterWordPenalty}, id
   FROM (
-    SELECT id, population, key, CASE word_number WHEN 1 THEN 0 ELSE ${LATER_WORD_PENALTY} END
+    SELECT id, population, key, CASE word_number WHEN 1 THEN 0 ELSE ${laterWordPenalty} END
     FROM staged_places,
       unnest(list_search_keys(normalized_name)) WITH ORDINALITY AS keys (key, word_number)
     UNION ALL
@@ -57,7 +57,7 @@ const INSERT_STAGED_PLACES_SQL = `
     FROM staged_places
     UNION ALL
     SELECT id, population, replace(normalize_search_text(unnest("alternateNames")), ' ', ''),
-      ${ALTERNATE_NAME_PENALTY_SQL}
+      ${alternateNamePenaltySql}
     FROM staged_places
   ) AS keys (id, population, key, penalty)
   GROUP BY key, id, population
@@ -77,7 +77,7 @@ async function insertPlaces(db: Queryable, places: ImportedPlace[]): Promise<voi
      SELECT *, normalize_search_text(name) FROM json_to_recordset($1) AS place (${columns})`,
     places,
   );
-  await db.query(INSERT_STAGED_PLACES_SQL);
+  await db.query(insertStagedPlacesSql);
   await db.query('ANALYZE places, place_search_keys');
 }
 

@@ -18,34 +18,34 @@ interface Reading {
   qualifier: string;
 }
 
-const MAX_RESULT_COUNT = 10;
+const maxResultCount = 10;
 /** Courses get this many results when places could fill the list. */
-const RESERVED_COURSE_COUNT = 3;
-const MAX_WORD_COUNT = 12;
-const MIN_QUERY_LENGTH = 2;
-const MIN_COURSE_QUERY_LENGTH = 3;
-const TYPO_QUERY_LENGTH = { min: 4, max: 20 };
+const reservedCourseCount = 3;
+const maxWordCount = 12;
+const minQueryLength = 2;
+const minCourseQueryLength = 3;
+const typoQueryLength = { min: 4, max: 20 };
 
 // Equirectangular distance in km from ($1, $2), or null without a position. Ranking needs no more.
-const DISTANCE_KM_SQL = `111 * sqrt((lat - $1::float8) ^ 2
+const distanceKmSql = `111 * sqrt((lat - $1::float8) ^ 2
   + (least(abs(lng - $2::float8), 360 - abs(lng - $2::float8)) * cosd($1::float8)) ^ 2)`;
-const PREFIX_END_SQL = '(reading_key || chr(1114111))';
+const prefixEndSql = '(reading_key || chr(1114111))';
 
 // One index range per weight, heaviest first, so a short prefix costs no more than a long one.
 // Exact matches are read separately, so that a small town is found by its full name.
-const PREFIX_MATCHES_SQL = `
+const prefixMatchesSql = `
   SELECT * FROM readings, LATERAL (
     (SELECT keys.* FROM generate_series(31, 0, -1) AS tier, LATERAL (
        SELECT * FROM place_search_keys
-       WHERE weight = tier AND key ~>=~ reading_key AND key ~<~ ${PREFIX_END_SQL} LIMIT 80
+       WHERE weight = tier AND key ~>=~ reading_key AND key ~<~ ${prefixEndSql} LIMIT 80
      ) AS keys LIMIT 80)
     UNION ALL
     (SELECT * FROM place_search_keys WHERE key = reading_key ORDER BY weight DESC LIMIT 500)
   ) AS keys`;
-const TYPO_MATCHES_SQL = `
+const typoMatchesSql = `
   SELECT * FROM readings, LATERAL (
     SELECT * FROM place_search_keys
-    WHERE key >= reading_key AND key < ${PREFIX_END_SQL} ORDER BY key LIMIT 10
+    WHERE key >= reading_key AND key < ${prefixEndSql} ORDER BY key LIMIT 10
   ) AS keys ORDER BY weight DESC LIMIT 300`;
 
 /** A score is in the unit of `weight`: 4 points equal a factor of ten in population. */
@@ -64,9 +64,9 @@ function buildRankingSql(matchesSql: string): string {
             WHEN key = reading_key THEN 6 ELSE 0 END
         - CASE WHEN qualifier = '' THEN 0
             WHEN strpos(qualifiers, ' ' || qualifier || ' ') > 0 THEN 7 ELSE 14 END
-      ) - coalesce(3 * log(10 + ${DISTANCE_KM_SQL}), 0) DESC,
+      ) - coalesce(3 * log(10 + ${distanceKmSql}), 0) DESC,
       population DESC, id
-    LIMIT ${MAX_RESULT_COUNT}`;
+    LIMIT ${maxResultCount}`;
 }
 
 async function findPlaces(
@@ -89,7 +89,7 @@ async function findCourses(db: Queryable, words: string[], near?: Position): Pro
     `SELECT id, name, 'course' AS kind, country_code AS "countryCode", lat, lng, timezone,
        concat_ws(', ', nullif(municipality, ''), nullif(nullif(province, municipality), '')) AS region
      FROM courses WHERE search_keys @@ $3::tsquery
-     ORDER BY ${DISTANCE_KM_SQL}, length(name), id LIMIT ${MAX_RESULT_COUNT}`,
+     ORDER BY ${distanceKmSql}, length(name), id LIMIT ${maxResultCount}`,
     // Normalised words contain no quote, backslash or tsquery operator.
     [near?.lat, near?.lng, words.map((word) => `'${word}':*`).join(' & ')],
   );
@@ -102,7 +102,7 @@ async function splitQuery(db: Queryable, query: string): Promise<string[]> {
     // PostgreSQL text cannot hold NUL.
     [query.replaceAll('\0', ' ')],
   );
-  return rows[0]?.words.slice(0, MAX_WORD_COUNT) ?? [];
+  return rows[0]?.words.slice(0, maxWordCount) ?? [];
 }
 
 /** "san jose ca" reads as "sanjoseca", as "sanjose" in "ca", and as "san" in "jose ca". */
@@ -112,12 +112,12 @@ function listReadings(words: string[]): Reading[] {
       key: words.slice(0, index + 1).join(''),
       qualifier: words.slice(index + 1).join(' '),
     }))
-    .filter(({ key }) => key.length >= MIN_QUERY_LENGTH);
+    .filter(({ key }) => key.length >= minQueryLength);
 }
 
 function listTypoReadings(readings: Reading[]): Reading[] {
   return readings
-    .filter(({ key }) => key.length >= TYPO_QUERY_LENGTH.min && key.length <= TYPO_QUERY_LENGTH.max)
+    .filter(({ key }) => key.length >= typoQueryLength.min && key.length <= typoQueryLength.max)
     .filter(({ key }) => !/\d/.test(key))
     .slice(-2)
     .flatMap(({ key, qualifier }) =>
@@ -130,14 +130,14 @@ async function findMatches(db: Queryable, { query, near }: PlaceSearch): Promise
   const readings = listReadings(words);
   if (readings.length === 0) return [];
 
-  const places = await findPlaces(db, PREFIX_MATCHES_SQL, readings, near);
-  const canMatchCourse = words.some((word) => word.length >= MIN_COURSE_QUERY_LENGTH);
+  const places = await findPlaces(db, prefixMatchesSql, readings, near);
+  const canMatchCourse = words.some((word) => word.length >= minCourseQueryLength);
   const courses = canMatchCourse ? await findCourses(db, words, near) : [];
   if (places.length + courses.length === 0) {
-    return findPlaces(db, TYPO_MATCHES_SQL, listTypoReadings(readings), near);
+    return findPlaces(db, typoMatchesSql, listTypoReadings(readings), near);
   }
-  const placeCount = MAX_RESULT_COUNT - Math.min(courses.length, RESERVED_COURSE_COUNT);
-  return [...places.slice(0, placeCount), ...courses].slice(0, MAX_RESULT_COUNT);
+  const placeCount = maxResultCount - Math.min(courses.length, reservedCourseCount);
+  return [...places.slice(0, placeCount), ...courses].slice(0, maxResultCount);
 }
 
 /** Up to 10 suggestions: places by relevance, then courses by distance. */

@@ -2,10 +2,10 @@ import pg from 'pg';
 import { getErrorMessage } from '../errors.ts';
 
 /** Connection failure, authorization, missing database, exhausted resources, shutdown, timeout. */
-const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|28|3D|53|57)/;
+const unavailableSqlstatePattern = /^(08|28|3D|53|57)/;
 
 /** pg gives these errors no code. */
-const UNAVAILABLE_MESSAGE_PATTERN =
+const unavailableMessagePattern =
   /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
 
 export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg.Pool {
@@ -24,10 +24,10 @@ export function createPool(databaseUrl: string, options: pg.PoolConfig = {}): pg
 
 /** Distinguishes an unreachable or overloaded database from a faulty query. */
 export function isDatabaseUnavailableError(error: unknown): boolean {
-  if (error instanceof pg.DatabaseError) return UNAVAILABLE_SQLSTATE_PATTERN.test(error.code ?? '');
+  if (error instanceof pg.DatabaseError) return unavailableSqlstatePattern.test(error.code ?? '');
   if (error instanceof AggregateError) return error.errors.every(isDatabaseUnavailableError);
   if (!(error instanceof Error)) return false;
-  return 'syscall' in error || UNAVAILABLE_MESSAGE_PATTERN.test(error.message);
+  return 'syscall' in error || unavailableMessagePattern.test(error.message);
 }
 
 export async function assertDatabaseReachable(pool: pg.Pool): Promise<void> {

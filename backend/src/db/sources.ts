@@ -8,7 +8,7 @@ export interface Source {
 }
 
 /** Contains a colon, which the name of a course source cannot. */
-export const PLACES_SOURCE_NAME = 'places:geonames';
+export const placesSourceName = 'places:geonames';
 
 /** The attribution of every imported source, each once. */
 export async function listCredits(db: Queryable): Promise<Credit[]> {

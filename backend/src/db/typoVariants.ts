@@ -1,4 +1,4 @@
-const LATIN_LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+const latinLetters = 'abcdefghijklmnopqrstuvwxyz';
 
 /** Every string that one deletion, transposition, substitution or insertion makes of `text`. */
 export function listTypoVariants(text: string): string[] {
@@ -10,7 +10,7 @@ export function listTypoVariants(text: string): string[] {
     const tail = rest.join('');
     variants.add(head + next + tail);
     variants.add(head + next + character + tail);
-    for (const letter of LATIN_LETTERS) {
+    for (const letter of latinLetters) {
       variants.add(head + letter + next + tail);
       variants.add(head + letter + character + next + tail);
     }

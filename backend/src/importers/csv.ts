@@ -2,8 +2,8 @@ import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { ImportError } from './importError.ts';
 import { assertRowCount } from './inputFile.ts';
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_HEADER_LINE = 20;
+const delimiters = [',', ';', '\t', '|'];
+const maxHeaderLine = 20;
 
 export interface CsvColumn {
   isRequired?: boolean;
@@ -73,8 +73,8 @@ function findHeader<Name extends string>(
     ),
   );
   const candidates: Header<Name>[] = [];
-  for (const delimiter of DELIMITERS) {
-    const options = { delimiter, to_line: MAX_HEADER_LINE, skip_records_with_error: true };
+  for (const delimiter of delimiters) {
+    const options = { delimiter, to_line: maxHeaderLine, skip_records_with_error: true };
     visitRecords(text, options, (cells, line) => {
       const names = cells.map((cell) => namesByHeader.get(normalizeHeader(cell)));
       candidates.push({ delimiter, line, cells, names });
@@ -85,7 +85,7 @@ function findHeader<Name extends string>(
   const [header] = candidates.toSorted((a, b) => listMissing(a).length - listMissing(b).length);
   if (header && listMissing(header).length === 0) return header;
   throw new ImportError(
-    `The first ${MAX_HEADER_LINE} lines have no CSV header with the columns ` +
+    `The first ${maxHeaderLine} lines have no CSV header with the columns ` +
       `${requiredNames.join(', ')}. Missing: ${listMissing(header).join(', ')}.`,
   );
 }

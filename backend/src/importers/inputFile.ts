@@ -4,10 +4,10 @@ import { gunzipSync } from 'node:zlib';
 import { unzipSync } from 'fflate';
 import { ImportError } from './importError.ts';
 
-const MEGABYTE = 1024 * 1024;
-const MAX_INPUT_BYTES = 128 * MEGABYTE;
-const MAX_ROW_COUNT = 250_000;
-const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
+const bytesPerMegabyte = 1024 * 1024;
+const maxInputBytes = 128 * bytesPerMegabyte;
+const maxRowCount = 250_000;
+const downloadTimeoutMs = 10 * 60_000;
 
 /** npm runs a script in the package's directory, and sets INIT_CWD to where it was typed. */
 export function resolveInputPath(inputPath: string): string {
@@ -16,13 +16,13 @@ export function resolveInputPath(inputPath: string): string {
 
 /** Short rows fit the size limit in numbers that would exhaust the memory. */
 export function assertRowCount(rowCount: number): void {
-  if (rowCount <= MAX_ROW_COUNT) return;
-  throw new ImportError(`The file exceeds the limit of ${MAX_ROW_COUNT} rows. Split it.`);
+  if (rowCount <= maxRowCount) return;
+  throw new ImportError(`The file exceeds the limit of ${maxRowCount} rows. Split it.`);
 }
 
 function createSizeError(maxBytes: number): ImportError {
   return new ImportError(
-    `it exceeds the limit of ${maxBytes / MEGABYTE} MB, which also applies after decompression`,
+    `it exceeds the limit of ${maxBytes / bytesPerMegabyte} MB, which also applies after decompression`,
   );
 }
 
@@ -30,7 +30,7 @@ async function openInput(location: string): Promise<AsyncIterable<Uint8Array>> {
   if (!/^https?:\/\//i.test(location)) return createReadStream(resolveInputPath(location));
   const response = await fetch(location, {
     headers: { 'user-agent': 'Teeward importer' },
-    signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
+    signal: AbortSignal.timeout(downloadTimeoutMs),
   });
   if (response.ok && response.body) return response.body;
   await response.body?.cancel();
@@ -83,7 +83,7 @@ function describeReadError(error: NodeJS.ErrnoException, maxBytes: number): stri
 }
 
 /** Reads a UTF-8 file or http(s) URL, which may be gzipped or a ZIP archive of one file. */
-export async function readInputText(location: string, maxBytes = MAX_INPUT_BYTES): Promise<string> {
+export async function readInputText(location: string, maxBytes = maxInputBytes): Promise<string> {
   try {
     const bytes = decompress(await readBytes(location, maxBytes), maxBytes);
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);

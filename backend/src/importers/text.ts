@@ -1,4 +1,4 @@
-const LETTER_FOLDS: Record<string, string> = {
+const letterFolds: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
@@ -24,7 +24,7 @@ export function foldName(name: string): string {
     .toLowerCase()
     .normalize('NFKD')
     .replace(/\p{M}/gu, '')
-    .replace(/[ßæœøłđðı]/g, (letter) => LETTER_FOLDS[letter] ?? letter)
+    .replace(/[ßæœøłđðı]/g, (letter) => letterFolds[letter] ?? letter)
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
 }

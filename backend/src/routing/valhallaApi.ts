@@ -4,10 +4,10 @@ import type { Position } from '../contract/requests.ts';
 import type { Route } from '../contract/route.ts';
 
 /** Too far apart, unconnected regions, no road nearby, no path. Each fails a whole matrix. */
-const UNROUTABLE_ERROR_CODES = [154, 170, 171, 442];
+const unroutableErrorCodes = [154, 170, 171, 442];
 
 /** Valhalla has no tile for the North Pole, and fails the whole request for a point there. */
-const MAX_LATITUDE = 89.99;
+const maxLatitude = 89.99;
 
 const errorReplySchema = z.object({ error_code: z.number() });
 const locateReplySchema = z.array(z.object({ edges: z.array(z.unknown()).nullish() }));
@@ -23,14 +23,14 @@ export class ValhallaError extends Error {
 
   constructor(action: string, statusCode: number, errorCode: number | undefined) {
     super(`Valhalla answered ${action} with status ${statusCode}, error ${errorCode ?? 'none'}.`);
-    this.isUnroutable = errorCode !== undefined && UNROUTABLE_ERROR_CODES.includes(errorCode);
+    this.isUnroutable = errorCode !== undefined && unroutableErrorCodes.includes(errorCode);
   }
 }
 
 /** By default Valhalla snaps a point to any road within 35 km and reports a wrong distance. */
 function toLocation({ lat, lng }: Position): object {
   return {
-    lat: Math.min(lat, MAX_LATITUDE),
+    lat: Math.min(lat, maxLatitude),
     lon: lng,
     search_cutoff: 1500,
     search_filter: { min_road_class: 'residential' },

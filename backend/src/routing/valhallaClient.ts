@@ -9,9 +9,9 @@ import type { RoutingClient } from './types.ts';
 import { ValhallaApi, ValhallaError } from './valhallaApi.ts';
 
 /** The app falls back to an approximate distance after 4 s. */
-const ROUTE_TIMEOUT_MS = 3500;
+const routeTimeoutMs = 3500;
 /** Just under Valhalla's default `max_matrix_distance` of 400 km. */
-const MAX_DISTANCE_KM = 395;
+const maxDistanceKm = 395;
 
 /**
  * A target on a road can still fail the whole matrix, for example on an island. Bisecting the
@@ -48,7 +48,7 @@ async function findRoutes(
     ({ lat, lng }, index) =>
       isOriginLocated &&
       isLocated[index] &&
-      getDistanceKm(origin.lng, origin.lat, lng, lat) <= MAX_DISTANCE_KM,
+      getDistanceKm(origin.lng, origin.lat, lng, lat) <= maxDistanceKm,
   );
   const routes = await findTargetRoutes(api, origin, targets);
   const routesByTarget = new Map(targets.map((target, index) => [target, routes[index]]));
@@ -58,7 +58,7 @@ async function findRoutes(
 export function createValhallaClient(
   baseUrl: string,
   logger: Logger,
-  timeoutMs = ROUTE_TIMEOUT_MS,
+  timeoutMs = routeTimeoutMs,
 ): RoutingClient {
   const createTimeoutError = (): Error =>
     new ProblemError('routingTimeout', `The routing engine did not answer within ${timeoutMs} ms.`);

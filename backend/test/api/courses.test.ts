@@ -8,10 +8,10 @@ import { startFeed } from '../support/server/feed.ts';
 import { startTestServer, useTestDatabase } from '../support/server/testServer.ts';
 
 const database = useTestDatabase();
-const KM_PER_DEGREE = 111.195;
+const kmPerDegree = 111.195;
 
 function insertCourseAtKm(id, distanceKm) {
-  return insertCourse(database.pool, id, { lat: 36.72 + distanceKm / KM_PER_DEGREE });
+  return insertCourse(database.pool, id, { lat: 36.72 + distanceKm / kmPerDegree });
 }
 
 async function listCourseIds(extraQuery = '') {

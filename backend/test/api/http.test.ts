@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { serveOnLoopback, waitUntil } from '../support/server/loopback.ts';
-import { startTestServer, TODAY, useTestDatabase } from '../support/server/testServer.ts';
+import { startTestServer, today, useTestDatabase } from '../support/server/testServer.ts';
 
 const database = useTestDatabase();
 
@@ -16,8 +16,8 @@ describe('problem documents', () => {
     ['includePrivate', '/courses?lat=1&lng=1&includePrivate=yes'],
     ['id', '/courses/a%00b'],
     ['date', '/courses/c1/teetimes?date=2027-02-30'],
-    ['maxAgeSeconds', `/courses/c1/teetimes?date=${TODAY}&maxAgeSeconds=14`],
-    ['courseIds', `/teetimes?date=${TODAY}&courseIds=${Array(101).fill('c1')}`],
+    ['maxAgeSeconds', `/courses/c1/teetimes?date=${today}&maxAgeSeconds=14`],
+    ['courseIds', `/teetimes?date=${today}&courseIds=${Array(101).fill('c1')}`],
     ['q', '/places?q=a'],
     ['lng', '/places?q=malaga&lat=36'],
     ['from', '/route?from=1&to=1,1'],

@@ -3,7 +3,7 @@ import { listIntegrationStatuses } from '../../src/db/integrations.ts';
 import { connectCourse, insertCourse, insertLiveCourses } from '../support/server/courses.ts';
 import { replyWithPrice, replyWithStatus, startFeed } from '../support/server/feed.ts';
 import { waitUntil } from '../support/server/loopback.ts';
-import { getDate, startTestServer, TODAY, useTestDatabase } from '../support/server/testServer.ts';
+import { getDate, startTestServer, today, useTestDatabase } from '../support/server/testServer.ts';
 
 const database = useTestDatabase();
 let feed;
@@ -20,7 +20,7 @@ describe('GET /courses/{id}/teetimes', () => {
     const { body } = await server.getTeeTimes('c1');
 
     expect(body).toMatchObject([
-      { startsAt: `${TODAY}T10:00:00+02:00`, fetchedAt: `${TODAY}T12:00:00.000Z` },
+      { startsAt: `${today}T10:00:00+02:00`, fetchedAt: `${today}T12:00:00.000Z` },
     ]);
   });
 
@@ -52,7 +52,7 @@ describe('GET /courses/{id}/teetimes', () => {
     feed.reply = replyWithPrice(60);
     server.clock.advanceSeconds(row.ageSeconds);
 
-    const { body } = await server.getTeeTimes('c1', TODAY, `&maxAgeSeconds=${row.maxAgeSeconds}`);
+    const { body } = await server.getTeeTimes('c1', today, `&maxAgeSeconds=${row.maxAgeSeconds}`);
 
     expect(body).toMatchObject([{ pricePerPlayer: row.expectedPrice }]);
   });
@@ -63,7 +63,7 @@ describe('GET /courses/{id}/teetimes', () => {
     feed.reply = (response) => response.end('[]');
     server.clock.advanceSeconds(20);
 
-    await server.getTeeTimes('c1', TODAY, '&maxAgeSeconds=15');
+    await server.getTeeTimes('c1', today, '&maxAgeSeconds=15');
 
     expect((await server.getBatch(['c1'])).body).toMatchObject([{ teeTimes: [] }]);
   });
@@ -74,7 +74,7 @@ describe('GET /courses/{id}/teetimes', () => {
     feed.reply = replyWithStatus(500);
     server.clock.advanceSeconds(20);
 
-    const { status } = await server.getTeeTimes('c1', TODAY, '&maxAgeSeconds=15');
+    const { status } = await server.getTeeTimes('c1', today, '&maxAgeSeconds=15');
 
     expect(status).toBe(502);
     expect((await server.getBatch(['c1'])).body).toEqual([

@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { insertLiveCourses } from '../support/server/courses.ts';
 import { startFeed } from '../support/server/feed.ts';
 import { waitUntil } from '../support/server/loopback.ts';
-import { getDate, startTestServer, TODAY, useTestDatabase } from '../support/server/testServer.ts';
+import { getDate, startTestServer, today, useTestDatabase } from '../support/server/testServer.ts';
 
 const database = useTestDatabase();
 const coursesPath = '/courses?lat=36.72&lng=-4.42';
@@ -19,7 +19,7 @@ describe('GET /courses with prefetchDate', () => {
     const server = await startTestServer(database);
     feed.hold();
 
-    const { body } = await server.get(`${coursesPath}&prefetchDate=${TODAY}`);
+    const { body } = await server.get(`${coursesPath}&prefetchDate=${today}`);
     await feed.waitForCalls(2);
     feed.release();
 
@@ -30,7 +30,7 @@ describe('GET /courses with prefetchDate', () => {
     const server = await startTestServer(database);
     await server.getTeeTimes('c1');
 
-    await server.get(`${coursesPath}&prefetchDate=${TODAY}`);
+    await server.get(`${coursesPath}&prefetchDate=${today}`);
     await feed.waitForCalls(2);
 
     expect(feed.getCalledCourseIds()).toEqual(['c1', 'c2']);

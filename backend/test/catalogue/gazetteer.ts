@@ -1,21 +1,21 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-const MADRID = 'Europe/Madrid';
+const madridTimezone = 'Europe/Madrid';
 
 // name, lat, lng, feature code, division code, population, time zone, alternate names
-export const TOWNS = [
-  ['Málaga', 36.72, -4.42, 'PPLA2', 'ES.51.MA', 570000, MADRID, 'AGP'],
-  ['Marbella', 36.51, -4.89, 'PPLA3', 'ES.51.MA', 140000, MADRID],
-  ['Córdoba', 37.89, -4.77, 'PPLA2', 'ES.51.CO', 320000, MADRID],
+export const fixtureTowns = [
+  ['Málaga', 36.72, -4.42, 'PPLA2', 'ES.51.MA', 570000, madridTimezone, 'AGP'],
+  ['Marbella', 36.51, -4.89, 'PPLA3', 'ES.51.MA', 140000, madridTimezone],
+  ['Córdoba', 37.89, -4.77, 'PPLA2', 'ES.51.CO', 320000, madridTimezone],
   ['Córdoba', -31.41, -64.19, 'PPLA', 'AR.05.', 1400000, 'America/Argentina/Cordoba'],
-  ['Cádiz', 36.53, -6.29, 'PPLA2', 'ES.51.CA', 110000, MADRID],
-  ['Jerez de la Frontera', 36.69, -6.14, 'PPLA3', 'ES.51.CA', 210000, MADRID],
-  ['Sevilla', 37.38, -5.97, 'PPLA', 'ES.51.SE', 680000, MADRID, 'Seville,Севилья'],
+  ['Cádiz', 36.53, -6.29, 'PPLA2', 'ES.51.CA', 110000, madridTimezone],
+  ['Jerez de la Frontera', 36.69, -6.14, 'PPLA3', 'ES.51.CA', 210000, madridTimezone],
+  ['Sevilla', 37.38, -5.97, 'PPLA', 'ES.51.SE', 680000, madridTimezone, 'Seville,Севилья'],
   ['Seville', 41.01, -81.86, 'PPL', 'US.OH.103', 2300, 'America/New_York'],
-  ['Ayamonte', 37.21, -7.33, 'PPLA3', 'ES.51.H', 20000, MADRID],
+  ['Ayamonte', 37.21, -7.33, 'PPLA3', 'ES.51.H', 20000, madridTimezone],
   ['Vila Real', 37.19, -7.42, 'PPL', 'PT.09.', 11000, 'Europe/Lisbon'],
-  ["L'Hospitalet de Llobregat", 41.36, 2.1, 'PPL', 'ES.56.B', 250000, MADRID],
+  ["L'Hospitalet de Llobregat", 41.36, 2.1, 'PPL', 'ES.56.B', 250000, madridTimezone],
   ['Tromsø', 69.65, 18.96, 'PPLA', 'NO.18.', 41000, 'Europe/Oslo'],
   ['Łódź', 51.77, 19.47, 'PPLA', 'PL.74.', 640000, 'Europe/Warsaw'],
   ['Saint Andrews', 56.34, -2.8, 'PPL', 'GB.SCT.', 18000, 'Europe/London'],
@@ -25,10 +25,10 @@ export const TOWNS = [
   ['Oakwood', 41.36, -81.5, 'PPL', 'US.OH.035', 3500, 'America/New_York'],
   ['Leawood', 38.97, -94.62, 'PPL', 'US.KS.', 34000, 'America/Chicago'],
   ['Grandview', 38.89, -94.53, 'PPL', 'US.MO.', 25000, 'America/Chicago'],
-  ['Ghostville', 37.5, -5.5, 'PPLQ', 'ES.51.SE', 600, MADRID],
+  ['Ghostville', 37.5, -5.5, 'PPLQ', 'ES.51.SE', 600, madridTimezone],
 ];
 
-const ADMIN1_NAMES = {
+const admin1Names = {
   'ES.51': 'Andalusia',
   'ES.56': 'Catalonia',
   'AR.05': 'Cordoba',
@@ -39,7 +39,7 @@ const ADMIN1_NAMES = {
   'US.MO': 'Missouri',
 };
 
-const ADMIN2_NAMES = {
+const admin2Names = {
   'ES.51.MA': 'Provincia de Málaga',
   'ES.51.CO': 'Province of Córdoba',
   'ES.51.CA': 'Provincia de Cádiz',
@@ -49,7 +49,7 @@ const ADMIN2_NAMES = {
 };
 
 // postal code, name, province, municipality, lat, lng
-const POSTAL_ROWS = [
+const postalRows = [
   ['11999', 'Playa Verde', 'Cádiz', 'San Roque', 36.28, -5.32],
   ['11998', 'Palmar, El (Urbanizacion)', 'Cádiz', 'Vejer', 36.25, -6.04],
   ['29999', 'Malaga', 'Málaga', 'Málaga', 36.73, -4.41],
@@ -70,12 +70,12 @@ function formatPostalRow([postalCode, name, province, municipality, lat, lng]) {
 }
 
 /** Writes a small directory in the GeoNames formats. */
-export async function writeGazetteer(directory, towns = TOWNS) {
+export async function writeGazetteer(directory, towns = fixtureTowns) {
   const files = {
     'cities500.txt': towns.map(formatTown),
-    'admin1CodesASCII.txt': Object.entries(ADMIN1_NAMES),
-    'admin2Codes.txt': Object.entries(ADMIN2_NAMES),
-    'postal-ES.txt': POSTAL_ROWS.map(formatPostalRow),
+    'admin1CodesASCII.txt': Object.entries(admin1Names),
+    'admin2Codes.txt': Object.entries(admin2Names),
+    'postal-ES.txt': postalRows.map(formatPostalRow),
   };
   for (const [name, rows] of Object.entries(files)) {
     await writeFile(path.join(directory, name), formatRows(rows));

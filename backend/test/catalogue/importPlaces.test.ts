@@ -7,7 +7,7 @@ import { readGazetteer } from '../../src/importers/places/geonames.ts';
 import { importPlaces } from '../../src/importers/places/importPlaces.ts';
 import { removeDivisionWords } from '../../src/importers/places/names.ts';
 import { createTestDatabase } from '../support/database.ts';
-import { TOWNS, writeGazetteer } from './gazetteer.ts';
+import { fixtureTowns, writeGazetteer } from './gazetteer.ts';
 import { createDirectory } from './support.ts';
 
 async function createPool() {
@@ -28,9 +28,9 @@ function createTown(name, population) {
 
 test('a second import changes nothing', async () => {
   const pool = await createPool();
-  const { added } = await importTowns(pool, TOWNS);
+  const { added } = await importTowns(pool, fixtureTowns);
 
-  expect(await importTowns(pool, TOWNS)).toEqual({
+  expect(await importTowns(pool, fixtureTowns)).toEqual({
     added: 0,
     updated: 0,
     unchanged: added,
@@ -61,7 +61,7 @@ test('GeoNames is credited only after an import', async () => {
   const pool = await createPool();
   expect(await listCredits(pool)).toEqual([]);
 
-  await importTowns(pool, TOWNS);
+  await importTowns(pool, fixtureTowns);
 
   expect(await listCredits(pool)).toMatchObject([{ text: 'GeoNames', license: 'CC BY 4.0' }]);
 });

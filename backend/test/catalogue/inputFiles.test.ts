@@ -8,14 +8,17 @@ import { readInputText } from '../../src/importers/inputFile.ts';
 import { serveOnLoopback } from '../support/server/loopback.ts';
 import { createDirectory } from './support.ts';
 
-const MEGABYTE = 1024 * 1024;
+const bytesPerMegabyte = 1024 * 1024;
 
 describe('readInputText', () => {
   const text = Buffer.from('Málaga');
-  const oversizedText = Buffer.alloc(MEGABYTE + 1, 'a');
+  const oversizedText = Buffer.alloc(bytesPerMegabyte + 1, 'a');
 
   async function readContent(content) {
-    return readInputText(path.join(await createDirectory({ input: content }), 'input'), MEGABYTE);
+    return readInputText(
+      path.join(await createDirectory({ input: content }), 'input'),
+      bytesPerMegabyte,
+    );
   }
 
   test.each([
@@ -60,7 +63,7 @@ describe('readInputText', () => {
   test('stops a download that never ends at the size limit', async () => {
     const url = await serveOnLoopback((_, response) => response.write(oversizedText));
 
-    await expect(readInputText(url, MEGABYTE)).rejects.toThrow('exceeds the limit');
+    await expect(readInputText(url, bytesPerMegabyte)).rejects.toThrow('exceeds the limit');
   });
 });
 

@@ -3,15 +3,15 @@ import { insertLiveCourses } from '../support/server/courses.ts';
 import { startFeed } from '../support/server/feed.ts';
 import { waitUntil } from '../support/server/loopback.ts';
 import { startDatabaseProxy } from '../support/server/tcpProxy.ts';
-import { startTestServer, TODAY, useTestDatabase } from '../support/server/testServer.ts';
+import { startTestServer, today, useTestDatabase } from '../support/server/testServer.ts';
 
 const database = useTestDatabase();
 const paths = [
   '/ready',
   '/courses?lat=36.72&lng=-4.42',
   '/places?q=malaga',
-  `/courses/c1/teetimes?date=${TODAY}`,
-  `/teetimes?date=${TODAY}&courseIds=c1`,
+  `/courses/c1/teetimes?date=${today}`,
+  `/teetimes?date=${today}&courseIds=c1`,
 ];
 let feed, proxy, server;
 

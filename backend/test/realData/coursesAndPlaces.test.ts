@@ -5,17 +5,17 @@ import { searchPlaces } from '../../src/db/places.ts';
 import { listCredits } from '../../src/db/sources.ts';
 import { parseCourseFile } from '../../src/importers/courses/formats/parseCourseFile.ts';
 import { importCourses } from '../../src/importers/courses/importCourses.ts';
-import { OPENSTREETMAP_CREDIT } from '../../src/importers/credits.ts';
+import { openstreetmapCredit } from '../../src/importers/credits.ts';
 import { readInputText } from '../../src/importers/inputFile.ts';
 import { readGazetteer } from '../../src/importers/places/geonames.ts';
 import { importPlaces } from '../../src/importers/places/importPlaces.ts';
 import { createTestDatabase } from '../support/database.ts';
 
 const dataDirectory = process.env.REAL_DATA_DIRECTORY;
-const IMPORT_TIMEOUT_MS = 600_000;
-const COURSE_FILES = [
+const importTimeoutMs = 600_000;
+const courseFiles = [
   { fileName: 'osm-europe.geojson', source: 'osm-europe' },
-  { fileName: 'osm-iberia-names.csv', source: 'osm-iberia', credit: OPENSTREETMAP_CREDIT },
+  { fileName: 'osm-iberia-names.csv', source: 'osm-iberia', credit: openstreetmapCredit },
   { fileName: 'opengolfapi-us.csv.gz', source: 'opengolfapi' },
 ];
 
@@ -55,11 +55,11 @@ describe.skipIf(!dataDirectory)('the real catalogue', () => {
   beforeAll(async () => {
     database = await createTestDatabase();
     await importRealPlaces();
-    const [firstFile, ...otherFiles] = COURSE_FILES;
+    const [firstFile, ...otherFiles] = courseFiles;
     await importRealCourses(firstFile);
     coursesOfFirstFile = await listCourseRows();
     for (const file of otherFiles) await importRealCourses(file);
-  }, IMPORT_TIMEOUT_MS);
+  }, importTimeoutMs);
   afterAll(() => database.drop());
 
   test('a search from Málaga has Guadalhorce once, with contacts, and Lauro Golf', async () => {
@@ -189,20 +189,16 @@ describe.skipIf(!dataDirectory)('the real catalogue', () => {
     expect(rows).toEqual([]);
   });
 
-  test(
-    'a second import of every file changes nothing',
-    { timeout: IMPORT_TIMEOUT_MS },
-    async () => {
-      expect(await importRealPlaces()).toMatchObject({ added: 0, updated: 0, removed: 0 });
-      for (const file of COURSE_FILES) {
-        expect(await importRealCourses(file)).toMatchObject({
-          added: 0,
-          updated: 0,
-          merged: 0,
-          removedCourseCount: 0,
-          retainedCount: 0,
-        });
-      }
-    },
-  );
+  test('a second import of every file changes nothing', { timeout: importTimeoutMs }, async () => {
+    expect(await importRealPlaces()).toMatchObject({ added: 0, updated: 0, removed: 0 });
+    for (const file of courseFiles) {
+      expect(await importRealCourses(file)).toMatchObject({
+        added: 0,
+        updated: 0,
+        merged: 0,
+        removedCourseCount: 0,
+        retainedCount: 0,
+      });
+    }
+  });
 });

@@ -7,10 +7,10 @@ import { startValhallaServer } from '../../dev/valhalla/server.ts';
 import { startTestServer, useTestDatabase } from '../support/server/testServer.ts';
 
 const { REAL_DATA_DIRECTORY } = process.env;
-const ANDORRA_LA_VELLA = '42.5078,1.5211';
-const VALL_D_ORDINO = '42.573,1.52056';
-const FONT_ROMEU = '42.505,2.037';
-const MALAGA = '36.72,-4.42';
+const andorraLaVella = '42.5078,1.5211';
+const vallDOrdino = '42.573,1.52056';
+const fontRomeu = '42.505,2.037';
+const malaga = '36.72,-4.42';
 
 describe.skipIf(!REAL_DATA_DIRECTORY)("the real Valhalla engine on Andorra's roads", () => {
   const database = useTestDatabase();
@@ -34,7 +34,7 @@ describe.skipIf(!REAL_DATA_DIRECTORY)("the real Valhalla engine on Andorra's roa
   }
 
   it("gives 11.1 km to Vall d'Ordino and null off the graph, in one request", async () => {
-    const routes = await getRoutes(ANDORRA_LA_VELLA, [FONT_ROMEU, VALL_D_ORDINO, MALAGA]);
+    const routes = await getRoutes(andorraLaVella, [fontRomeu, vallDOrdino, malaga]);
 
     expect(routes).toEqual([
       null,
@@ -44,11 +44,11 @@ describe.skipIf(!REAL_DATA_DIRECTORY)("the real Valhalla engine on Andorra's roa
   });
 
   it('gives null from an origin off the graph', async () => {
-    expect(await getRoutes(FONT_ROMEU, [VALL_D_ORDINO])).toEqual([null]);
+    expect(await getRoutes(fontRomeu, [vallDOrdino])).toEqual([null]);
   });
 
   it('keeps a route exact beside a destination at the North Pole', async () => {
-    const routes = await getRoutes(ANDORRA_LA_VELLA, ['90,0', VALL_D_ORDINO]);
+    const routes = await getRoutes(andorraLaVella, ['90,0', vallDOrdino]);
 
     expect(routes).toMatchObject([null, { meters: expect.closeTo(11_100, -2) }]);
   });
@@ -59,7 +59,7 @@ describe.skipIf(!REAL_DATA_DIRECTORY)("the real Valhalla engine on Andorra's roa
       (_, index) => `${42.42 + (index % 10) * 0.025},${1.4 + Math.floor(index / 10) * 0.04}`,
     );
 
-    const routes = await getRoutes(ANDORRA_LA_VELLA, [...grid, VALL_D_ORDINO]);
+    const routes = await getRoutes(andorraLaVella, [...grid, vallDOrdino]);
 
     expect(routes[99].meters).toBeCloseTo(11_100, -2);
   });

@@ -4,9 +4,9 @@ import { createSpatialIndex, getDistanceKm } from '../geometry.ts';
 import type { ImportedRecord } from './changes.ts';
 import {
   createCandidate,
-  MAX_MATCH_DISTANCE_KM,
-  MAX_NEIGHBOR_COUNT,
-  SAME_POSITION_KM,
+  maxMatchDistanceKm,
+  maxNeighborCount,
+  samePositionKm,
   scoreMatch,
   type Candidate,
 } from './matching.ts';
@@ -44,7 +44,7 @@ function findBestMatch(node: Node, neighbors: Node[]): Node | undefined {
 function findIdConflict(node: Node, owners: Node[]): string | undefined {
   const isOwner = (owner: Node): boolean =>
     `${owner.words}` === `${node.words}` ||
-    getDistanceKm(owner.fields, node.fields) <= MAX_MATCH_DISTANCE_KM;
+    getDistanceKm(owner.fields, node.fields) <= maxMatchDistanceKm;
   if (owners.length === 0 || owners.some(isOwner)) return undefined;
   return `the id belongs to "${owners[0]?.fields.name}", which has another name and position`;
 }
@@ -87,17 +87,17 @@ export function assignCourses(
 
   const findNearby = createSpatialIndex([...storedNodes, ...nodes], (node) => node.fields);
   const listNeighbors = (node: Node, radiusKm: number): Node[] =>
-    findNearby(node.fields, { radiusKm, limit: MAX_NEIGHBOR_COUNT }).filter(
+    findNearby(node.fields, { radiusKm, limit: maxNeighborCount }).filter(
       (other) => other.courseId,
     );
   const findMatchingId = (node: Node): string | undefined =>
-    findBestMatch(node, listNeighbors(node, MAX_MATCH_DISTANCE_KM))?.courseId;
+    findBestMatch(node, listNeighbors(node, maxMatchDistanceKm))?.courseId;
 
   // Every match by name comes first, so that a renamed row cannot take another row's course.
   for (const node of nodes) node.courseId ??= findMatchingId(node);
   const claimedIds = new Set(nodes.map((node) => node.courseId));
   const findRenamedId = (node: Node): string | undefined =>
-    listNeighbors(node, SAME_POSITION_KM).find(
+    listNeighbors(node, samePositionKm).find(
       (other) => other.source === source && !claimedIds.has(other.courseId),
     )?.courseId;
 

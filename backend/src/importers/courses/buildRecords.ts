@@ -3,7 +3,7 @@ import { normalizeContacts } from './contacts.ts';
 import { deriveLayout } from './layout.ts';
 import type { Locate } from './locate.ts';
 import {
-  PRIORITY,
+  recordPriorities,
   skipRow,
   type IncomingRecord,
   type SkippedRow,
@@ -22,22 +22,22 @@ interface BuiltRecords {
   warnings: string[];
 }
 
-const PROGRESS_ROW_COUNT = 5000;
-const NUMBER_FIRST_COUNTRIES = new Set(['AU', 'CA', 'FR', 'GB', 'IE', 'LU', 'NZ', 'US', 'ZA']);
-const PRIVATE_NAME_PATTERN = /\b(private|prive|privado|privato|backyard|members only)\b/;
-const CONTACT_LABELS = { online: 'website', phone: 'phone', email: 'email', walkIn: 'address' };
+const progressRowCount = 5000;
+const numberFirstCountries = new Set(['AU', 'CA', 'FR', 'GB', 'IE', 'LU', 'NZ', 'US', 'ZA']);
+const privateNamePattern = /\b(private|prive|privado|privato|backyard|members only)\b/;
+const contactLabels = { online: 'website', phone: 'phone', email: 'email', walkIn: 'address' };
 
 function formatAddress({ street, houseNumber }: SourceRow, countryCode: string): string {
   if (!street) return '';
-  const parts = NUMBER_FIRST_COUNTRIES.has(countryCode)
+  const parts = numberFirstCountries.has(countryCode)
     ? [houseNumber, street]
     : [street, houseNumber];
   return cleanText(parts.join(' '));
 }
 
 function getPriority(row: SourceRow, isOperatorData: boolean): number {
-  if (!isOperatorData) return PRIORITY.openData;
-  return row.courseId ? PRIORITY.operatorById : PRIORITY.operator;
+  if (!isOperatorData) return recordPriorities.openData;
+  return row.courseId ? recordPriorities.operatorById : recordPriorities.operator;
 }
 
 function round(value: number, digitCount: number): number {
@@ -65,8 +65,7 @@ export function buildRecords(rows: SourceRow[], options: BuildOptions): BuiltRec
   const generateKey = createKeyGenerator();
 
   rows.forEach((row, index) => {
-    if (index % PROGRESS_ROW_COUNT === 0)
-      reportProgress(`Locating rows: ${index} of ${rows.length}`);
+    if (index % progressRowCount === 0) reportProgress(`Locating rows: ${index} of ${rows.length}`);
     const location = locate(row);
     if ('error' in location) {
       result.skippedRows.push(skipRow(row, 'invalid', location.error));
@@ -75,7 +74,7 @@ export function buildRecords(rows: SourceRow[], options: BuildOptions): BuiltRec
     const { rejectedMethods, ...contacts } = normalizeContacts(row, location.countryCode);
     for (const { kind, value } of rejectedMethods) {
       result.warnings.push(
-        `${row.location}: dropped the invalid ${CONTACT_LABELS[kind]} "${value}"`,
+        `${row.location}: dropped the invalid ${contactLabels[kind]} "${value}"`,
       );
     }
     result.records.push({
@@ -91,8 +90,7 @@ export function buildRecords(rows: SourceRow[], options: BuildOptions): BuiltRec
         address: formatAddress(row, location.countryCode),
         municipality: cleanText(row.municipality ?? ''),
         province: cleanText(row.province ?? ''),
-        access:
-          row.access ?? (PRIVATE_NAME_PATTERN.test(foldName(row.name)) ? 'private' : 'unknown'),
+        access: row.access ?? (privateNamePattern.test(foldName(row.name)) ? 'private' : 'unknown'),
         facilities: row.facilities ?? [],
         ...location,
         ...contacts,

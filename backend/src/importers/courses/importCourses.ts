@@ -43,8 +43,8 @@ export interface ImportReport extends RowCounts {
   warnings: string[];
 }
 
-const SOURCE_NAME_PATTERN = /^[\w.-]{1,64}$/;
-const NO_PLACES_WARNING =
+const sourceNamePattern = /^[\w.-]{1,64}$/;
+const noPlacesWarning =
   'No places are imported, so towns and provinces were not derived. Run import-places, then repeat this import.';
 
 function assertImportable(rowCount: number, skippedRows: SkippedRow[], shouldPrune: boolean): void {
@@ -116,7 +116,7 @@ async function runImport(
     removedCourseCount: changes.deletedCourseIds.length,
     retainedCount,
     warnings: [
-      ...(towns.length === 0 ? [NO_PLACES_WARNING] : []),
+      ...(towns.length === 0 ? [noPlacesWarning] : []),
       ...file.warnings,
       ...built.warnings,
     ],
@@ -129,7 +129,7 @@ export async function importCourses(
   file: CourseFile,
   options: ImportOptions,
 ): Promise<ImportReport> {
-  if (!SOURCE_NAME_PATTERN.test(options.source)) {
+  if (!sourceNamePattern.test(options.source)) {
     throw new ImportError(
       `--source "${options.source}" must be 1 to 64 letters, digits, ".", "-" or "_".`,
     );

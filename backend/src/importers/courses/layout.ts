@@ -4,12 +4,12 @@ import type { Layout, SourceRow } from './types.ts';
 
 type LayoutEvidence = Pick<SourceRow, 'holes' | 'type'>;
 
-const HOLE_COUNT_PATTERN =
+const holeCountPattern =
   /\b(?<!\b\d+ )(\d{1,2}|nine|eighteen) ?(?:holes?|loch|trous|hoyos|buche|buracos|forats|hals?|hullers?|jamek)\b/;
-const HOLE_COUNT_WORDS: Record<string, number> = { nine: 9, eighteen: 18 };
-const HOLE_COUNTS = [9, 18, 27, 36] as const;
+const holeCountWords: Record<string, number> = { nine: 9, eighteen: 18 };
+const holeCounts = [9, 18, 27, 36] as const;
 
-const LAYOUTS_BY_PAR = [
+const layoutsByPar = [
   { minPar: 27, maxPar: 27, holes: 9, type: 'par3' },
   { minPar: 28, maxPar: 32, holes: 9, type: 'executive' },
   { minPar: 33, maxPar: 37, holes: 9, type: 'nine' },
@@ -21,8 +21,8 @@ const LAYOUTS_BY_PAR = [
 /** What a name or a tag value, such as "9_hole", says about the holes and the type. */
 export function findLayoutInText(text: string): LayoutEvidence {
   const words = foldCourseName(text);
-  const count = HOLE_COUNT_PATTERN.exec(words)?.[1];
-  const holes = count === undefined ? undefined : (HOLE_COUNT_WORDS[count] ?? Number(count));
+  const count = holeCountPattern.exec(words)?.[1];
+  const holes = count === undefined ? undefined : (holeCountWords[count] ?? Number(count));
   if (/\bpitchputt\b/.test(words)) return { holes, type: 'pitchPutt' };
   if (/\bpar3\b/.test(words)) return { holes, type: 'par3' };
   return /\bexecutive\b/.test(words) ? { holes, type: 'executive' } : { holes };
@@ -38,11 +38,11 @@ export function deriveLayout(row: Pick<SourceRow, 'name' | 'holes' | 'par' | 'ty
   const named = findLayoutInText(row.name);
   const par =
     row.par && Number.isInteger(row.par) && row.par >= 18 && row.par <= 150 ? row.par : null;
-  const parLayout = LAYOUTS_BY_PAR.find(
+  const parLayout = layoutsByPar.find(
     ({ minPar, maxPar }) => par !== null && par >= minPar && par <= maxPar,
   );
   const holeCount = row.holes ?? named.holes ?? parLayout?.holes;
-  const holes = HOLE_COUNTS.find((count) => count === holeCount) ?? null;
+  const holes = holeCounts.find((count) => count === holeCount) ?? null;
   // A nine that is played twice has an 18-hole par, which says nothing about its type.
   const typeByPar = parLayout?.holes === holes ? parLayout.type : undefined;
   // Par outranks the name, except that par cannot tell a pitch & putt from other short courses.

@@ -13,24 +13,24 @@ export type Location = Pick<
 /** Returns the row's location, or the reason why its coordinates cannot be right. */
 export type Locate = (row: SourceRow) => Location | { error: string };
 
-const TOWN_RADIUS_KM = 100;
-const CANDIDATE_TOWN_COUNT = 12;
-const SWAP_HINT = 'check that lat and lng are not swapped';
+const townRadiusKm = 100;
+const candidateTownCount = 12;
+const swapHint = 'check that lat and lng are not swapped';
 
 export function createLocator(towns: Town[]): Locate {
   const findNearbyTowns = createSpatialIndex(towns, (town) => town);
 
   return (row) => {
     const timezone = findLandTimezone(row);
-    if (!timezone) return { error: `${row.lat}, ${row.lng} is at sea; ${SWAP_HINT}` };
+    if (!timezone) return { error: `${row.lat}, ${row.lng} is at sea; ${swapHint}` };
 
     // Near a border the nearest town can be abroad, so the time zone decides the country.
     const nearbyTowns = findNearbyTowns(row, {
-      radiusKm: TOWN_RADIUS_KM,
-      limit: CANDIDATE_TOWN_COUNT,
+      radiusKm: townRadiusKm,
+      limit: candidateTownCount,
     });
     const [zoneTown] = findNearbyTowns(row, {
-      radiusKm: TOWN_RADIUS_KM,
+      radiusKm: townRadiusKm,
       limit: 1,
       filter: (town) => town.timezone === timezone,
     });
@@ -41,7 +41,7 @@ export function createLocator(towns: Town[]): Locate {
     const domesticTowns = nearbyTowns.filter((town) => town.countryCode === countryCode);
     if (countryCode !== derivedCountryCode && domesticTowns.length === 0) {
       return {
-        error: `the coordinates are in ${derivedCountryCode}, not ${countryCode}; ${SWAP_HINT}`,
+        error: `the coordinates are in ${derivedCountryCode}, not ${countryCode}; ${swapHint}`,
       };
     }
     const statedName = foldName(row.municipality ?? '');

@@ -11,12 +11,12 @@ export interface Candidate {
 }
 
 /** No two records further apart than this are one course. */
-export const MAX_MATCH_DISTANCE_KM = 5;
-const SIMILAR_NAME_DISTANCE_KM = 2;
-const SAME_SITE_DISTANCE_KM = 0.5;
-export const SAME_POSITION_KM = 0.02;
+export const maxMatchDistanceKm = 5;
+const similarNameDistanceKm = 2;
+const sameSiteDistanceKm = 0.5;
+export const samePositionKm = 0.02;
 /** Bounds the comparisons of one row, so that many rows at one position stay linear. */
-export const MAX_NEIGHBOR_COUNT = 100;
+export const maxNeighborCount = 100;
 
 export function createCandidate(source: string, fields: RecordFields): Candidate {
   // A final "s" is dropped because sources disagree on plurals and possessives.
@@ -50,12 +50,12 @@ function hasSameWords(a: Candidate, b: Candidate): boolean {
 /** How surely two records are one course: 0 for not at all, up to 3 for an identical name. */
 export function scoreMatch(a: Candidate, b: Candidate): number {
   const distanceKm = getDistanceKm(a.fields, b.fields);
-  const isSameSite = distanceKm <= SAME_SITE_DISTANCE_KM;
+  const isSameSite = distanceKm <= sameSiteDistanceKm;
 
   if (hasSameWords(a, b)) {
     const operatorMatch = compareOperators(a.fields, b.fields);
-    const isNear = distanceKm <= SIMILAR_NAME_DISTANCE_KM;
-    const isInRange = distanceKm <= MAX_MATCH_DISTANCE_KM;
+    const isNear = distanceKm <= similarNameDistanceKm;
+    const isInRange = distanceKm <= maxMatchDistanceKm;
     if (a.foldedName === b.foldedName) return isNear || (isInRange && operatorMatch >= 0) ? 3 : 0;
     // A town's "Oak Country Club" and "Oak Golf Course" can be neighbours.
     const isSameKind = a.foldedName.includes('country') === b.foldedName.includes('country');

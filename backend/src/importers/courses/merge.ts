@@ -6,7 +6,7 @@ import type { Layout, RecordFields } from './types.ts';
 
 type KeyedRecord = { key: string; fields: RecordFields };
 
-const METHOD_KINDS: BookingMethod['kind'][] = ['online', 'phone', 'email', 'walkIn'];
+const methodKinds: BookingMethod['kind'][] = ['online', 'phone', 'email', 'walkIn'];
 
 function countFacts(fields: RecordFields): number {
   const { address, municipality, website, holes, par, type, bookingMethods } = fields;
@@ -55,7 +55,7 @@ export function mergeRecords(id: string, records: KeyedRecord[]): StoredCourse {
   const address = findFirst((fields) => fields.address) ?? '';
   const municipality = findFirst((fields) => fields.municipality) ?? primary.derivedMunicipality;
   const website = findFirst((fields) => fields.website) ?? null;
-  const methods = METHOD_KINDS.flatMap((kind) => [
+  const methods = methodKinds.flatMap((kind) => [
     ...(findFirst((fields) => fields.bookingMethods.filter((method) => method.kind === kind)) ??
       []),
     ...(kind === 'online' && website ? [{ kind, value: website }] : []),

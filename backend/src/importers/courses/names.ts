@@ -1,7 +1,7 @@
 import { foldName } from '../text.ts';
 
 /** Words that say "golf course" or join other words, in the languages of the main golf markets. */
-const GENERIC_WORD_PATTERN = new RegExp(
+const genericWordPattern = new RegExp(
   `^(?:${[
     'golfe?|golfs|golfa|golfow[ye]|golfovy|гольф|gc|gk|cc|club|clube|klubb?|kluba?|клуб|circolo',
     'golf(?:club|klubb?|klubi|klubben|platz|anlage|park|baan|bana|bane|resort|course)',
@@ -11,7 +11,7 @@ const GENERIC_WORD_PATTERN = new RegExp(
 );
 
 /** Words that tell the courses of one club apart. */
-const LAYOUT_WORD_PATTERN = new RegExp(
+const layoutWordPattern = new RegExp(
   `^(?:${[
     '\\d+|i{1,3}|iv|[a-d]|pitchputt|par3|executive|short|academy|old|new|championship|nine',
     'north|south|east|west|norte|sur|este|oeste|nord|sud|est|ost|ouest|upper|lower',
@@ -20,7 +20,7 @@ const LAYOUT_WORD_PATTERN = new RegExp(
 );
 
 /** Words that describe any course: a name made of them alone identifies none. */
-const DESCRIPTIVE_WORD_PATTERN =
+const descriptiveWordPattern =
   /^(\d+|pitchputt|par3|holes?|loch|trous|hoyos|buche|short|wee|academy|beginners|compact|private|kurzplatz|meisterschaftsplatz|offentlicher?|banen?|korthal\w+)$/;
 
 /** Folds a course name, and gives "pitch & putt" and "par 3" one word each. */
@@ -35,11 +35,11 @@ export function foldCourseName(name: string): string {
 /** The words that identify a course, in their order. */
 export function listDistinctiveWords(name: string): string[] {
   const words = foldCourseName(name).split(' ');
-  return words.filter((word) => word && !GENERIC_WORD_PATTERN.test(word));
+  return words.filter((word) => word && !genericWordPattern.test(word));
 }
 
 export function isLayoutWord(word: string): boolean {
-  return LAYOUT_WORD_PATTERN.test(word);
+  return layoutWordPattern.test(word);
 }
 
 /** True for "Zuasti" and "Señorío de Zuasti", and false for "Oak" and "Oak North". */
@@ -52,5 +52,5 @@ export function isShortFormOf(shortWords: string[], longWords: string[]): boolea
 /** True for "Campo de Golf", "18 Loch" or "Par 3 Course", and false for "The Country Club". */
 export function isDescriptiveName(name: string): boolean {
   const words = listDistinctiveWords(name);
-  return !/^the .*club$/i.test(name) && words.every((word) => DESCRIPTIVE_WORD_PATTERN.test(word));
+  return !/^the .*club$/i.test(name) && words.every((word) => descriptiveWordPattern.test(word));
 }

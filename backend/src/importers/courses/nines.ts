@@ -11,9 +11,9 @@ interface ClubLayout {
   words: string[];
 }
 
-const CLUB_RADIUS_KM = 3;
-const MAX_LAYOUT_COUNT = 50;
-const NAME_PATTERNS = [
+const clubRadiusKm = 3;
+const maxLayoutCount = 50;
+const namePatterns = [
   /^(?<club>.+?),? (?:- )?(?<layout>(?:front|back) (?:9|nine)|(?:trous|holes) \d+ ?(?:à|to|-) ?\d+)$/i,
   /^(?<layout>(?:(?!golf|club).)+?) at (?<club>.+)$/i,
   /^(?<layout>.+?) golf course at (?<club>.*club.*)$/i,
@@ -23,11 +23,11 @@ const NAME_PATTERNS = [
 
 /** True for the name of one course of a club, such as "Lakes at Oak Club" or "Oak Club Lakes". */
 export function namesClubLayout(name: string): boolean {
-  return NAME_PATTERNS.some((pattern) => pattern.test(name));
+  return namePatterns.some((pattern) => pattern.test(name));
 }
 
 function splitName(row: SourceRow): ClubLayout[] {
-  const groups = NAME_PATTERNS.map((pattern) => pattern.exec(row.name)?.groups).find(Boolean);
+  const groups = namePatterns.map((pattern) => pattern.exec(row.name)?.groups).find(Boolean);
   if (!groups?.club || !groups.layout) return [];
   const words = foldCourseName(groups.layout).split(' ');
   return [
@@ -104,8 +104,8 @@ export function combineNines(rows: SourceRow[]): SourceRow[] {
     const findNearby = createSpatialIndex(layouts, ({ row }) => row);
     for (const layout of layouts) {
       const siblings = findNearby(layout.row, {
-        radiusKm: CLUB_RADIUS_KM,
-        limit: MAX_LAYOUT_COUNT,
+        radiusKm: clubRadiusKm,
+        limit: maxLayoutCount,
       });
       const access = getClubAccess(layout, siblings);
       renamedRows.set(layout.row, { ...renameLayout(layout, siblings), access });

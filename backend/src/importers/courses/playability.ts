@@ -7,7 +7,7 @@ function joinPatterns(...patterns: RegExp[]): RegExp {
   return new RegExp(patterns.map((pattern) => pattern.source).join('|'), 'u');
 }
 
-const OTHER_GAME_PATTERN = joinPatterns(
+const otherGamePattern = joinPatterns(
   /\b(mini|miniature|midget|crazy|adventure|abenteuer|aventyrs|dschungel|bahnen) ?golf/,
   /\b(football|fussball|fo[dt]?bal+|fodbold|fotbolls?|voet|fut|soccer|dis[ck]|frisbee) ?golf/,
   /\b(swin|bauern|boeren|supa|archery|multi|indoor|virtual) ?golf|\b(swing|cross|foot|top|ban)golf/,
@@ -16,36 +16,36 @@ const OTHER_GAME_PATTERN = joinPatterns(
   /\b(soccerpark|snag|bigshots|dgc|x golf|simulators?|putt? putt?|mini cour[cs]e|golf su pista|golf indoor)\b/,
   /(мини|міні) ?гольф|ミニ|ハ ?ークコ ?ルフ/,
 );
-const PRACTICE_PATTERN = joinPatterns(
+const practicePattern = joinPatterns(
   /\bdriving ?range|(practice|mega|ultimate) ?range|^the range\b/,
   /\b(putting|pitching|chipping (green|area))\b|ubungs|kurzspielbereich|oefen|harjoittelu|cvicn|strzelnica/,
   /\b(practicas?|pratica|praticas)\b|^(le |nouveau |golf )?practice\b|\bpractice (area|tee|ground)/,
   /練習場|练习场/,
 );
 /** Many such facilities do have a course, so these words need other evidence. */
-const POSSIBLE_PRACTICE_PATTERN = joinPatterns(
+const possiblePracticePattern = joinPatterns(
   /\bgolf(ing)? range\b|\bpractice\b|\b(learning|training|development|performance|fun center|sports bar)\b/,
   /a[ck]ad[ae]m(y|ie|ia|i)\b|\bgolf ?(school|schule|educatif|eskola)|\b(escuela|ecole|scuola|skola)\b/,
 );
-const CLOSED_PATTERN = joinPatterns(
+const closedPattern = joinPatterns(
   /\b(closed|defunct|disused|abandoned|former|proposed|under construction)\b/,
   /\b(geschlossen|ehemalig\w*|stillgelegt|gesloten|nedlagt|nedlagd|clausurado|abandonado)\b/,
   /^(ex|ancien|antiguo|antigo) (campo|golf)/,
 );
 /** These are also ordinary words or place names, so they count only as a remark in brackets. */
-const CLOSED_REMARK_PATTERN = /[([]\s*(cerrado|ferm[ée]|chiuso|encerrado)( \S+)?\s*[)\]]/i;
-const COURSE_PART_PATTERN =
+const closedRemarkPattern = /[([]\s*(cerrado|ferm[ée]|chiuso|encerrado)( \S+)?\s*[)\]]/i;
+const coursePartPattern =
   /\b(hole|loch|bahn|trou|hoyo|buca) \d+$|^tee ?(box|\d+)$|^(green|fairway) ?\d*$|out of bounds/;
-const COURSE_WORD_PATTERN = /\b(course|pitchputt|par3|links|country)\b|[ck]lub|клуб|\bcampo\b/;
+const courseWordPattern = /\b(course|pitchputt|par3|links|country)\b|[ck]lub|клуб|\bcampo\b/;
 
-const MIN_HOLE_COUNT = 6;
-const MIN_COURSE_HECTARES = 1;
+const minHoleCount = 6;
+const minCourseHectares = 1;
 /** A driving range fits in a smaller bounding box than this. */
-const MAX_PRACTICE_HECTARES = 12;
+const maxPracticeHectares = 12;
 
 function findReasonInWords(words: string): SkipReason | undefined {
-  if (OTHER_GAME_PATTERN.test(words)) return 'not golf';
-  return PRACTICE_PATTERN.test(words) ? 'practice facility' : undefined;
+  if (otherGamePattern.test(words)) return 'not golf';
+  return practicePattern.test(words) ? 'practice facility' : undefined;
 }
 
 /** True for "Oak Golf Club & Driving Range": one of the things that the name lists is a course. */
@@ -53,34 +53,34 @@ function listsCourse(name: string): boolean {
   const parts = foldCourseName(name.replace(/[&+/]/g, ' and ')).split(/ (?:and|und|et|y) /);
   return parts.some(
     (part) =>
-      (part.includes('golf') || COURSE_WORD_PATTERN.test(part)) &&
+      (part.includes('golf') || courseWordPattern.test(part)) &&
       !findReasonInWords(part) &&
-      !POSSIBLE_PRACTICE_PATTERN.test(part),
+      !possiblePracticePattern.test(part),
   );
 }
 
 function isPracticeOnly(row: SourceRow, words: string): boolean {
-  if (!POSSIBLE_PRACTICE_PATTERN.test(words) || listsCourse(row.name)) return false;
+  if (!possiblePracticePattern.test(words) || listsCourse(row.name)) return false;
   if (row.holes || /\b(course|pitchputt|par3)\b/.test(words)) return false;
-  if (row.areaHectares) return row.areaHectares < MAX_PRACTICE_HECTARES;
+  if (row.areaHectares) return row.areaHectares < maxPracticeHectares;
   return !row.par || /\brange\b/.test(words);
 }
 
 /** A club that is mapped by its clubhouse alone is small too, and its name shows it. */
 function isTooSmall(row: SourceRow, words: string): boolean {
-  if ((row.areaHectares ?? Infinity) >= MIN_COURSE_HECTARES) return false;
-  return isDescriptiveName(row.name) || !COURSE_WORD_PATTERN.test(words.replace('clubhouse', ''));
+  if ((row.areaHectares ?? Infinity) >= minCourseHectares) return false;
+  return isDescriptiveName(row.name) || !courseWordPattern.test(words.replace('clubhouse', ''));
 }
 
 /** Why a row is not a playable golf course, if it is not. */
 export function findUnplayableReason(row: SourceRow): SkipReason | undefined {
   const words = foldCourseName(row.name);
   if (words === '') return 'unnamed';
-  if (CLOSED_PATTERN.test(words) || CLOSED_REMARK_PATTERN.test(row.name)) return 'closed';
+  if (closedPattern.test(words) || closedRemarkPattern.test(row.name)) return 'closed';
   const reason = findReasonInWords(words);
   if (reason && !listsCourse(row.name)) return reason;
-  if (COURSE_PART_PATTERN.test(words)) return 'part of a course';
+  if (coursePartPattern.test(words)) return 'part of a course';
   const holes = row.holes ?? findLayoutInText(row.name).holes ?? Infinity;
-  if (holes < MIN_HOLE_COUNT || isPracticeOnly(row, words)) return 'practice facility';
+  if (holes < minHoleCount || isPracticeOnly(row, words)) return 'practice facility';
   return isTooSmall(row, words) ? 'too small' : undefined;
 }

@@ -4,7 +4,7 @@ import {
   listFinishedCourseIds,
   listIntegratedCourseIds,
 } from '../../db/courseRecords.ts';
-import { deleteSource, listSources, lockCatalogue, PLACES_SOURCE_NAME } from '../../db/sources.ts';
+import { deleteSource, listSources, lockCatalogue, placesSourceName } from '../../db/sources.ts';
 import { withTransaction } from '../../db/transaction.ts';
 import { ImportError } from '../importError.ts';
 import { applyChanges, planChanges } from './changes.ts';
@@ -27,7 +27,7 @@ export async function removeSource(
     await lockCatalogue(db);
     const names = (await listSources(db))
       .map(({ name }) => name)
-      .filter((name) => name !== PLACES_SOURCE_NAME);
+      .filter((name) => name !== placesSourceName);
     if (!names.includes(source)) {
       throw new ImportError(
         `There is no source "${source}". Sources: ${names.join(', ') || 'none'}.`,

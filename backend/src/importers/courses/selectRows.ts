@@ -1,23 +1,23 @@
 import { createSpatialIndex, type FindNearby } from '../geometry.ts';
 import { cleanText } from '../text.ts';
 import { deriveLayout } from './layout.ts';
-import { MAX_NEIGHBOR_COUNT, SAME_POSITION_KM } from './matching.ts';
+import { maxNeighborCount, samePositionKm } from './matching.ts';
 import { isDescriptiveName, isShortFormOf, listDistinctiveWords } from './names.ts';
 import { combineNines, namesClubLayout } from './nines.ts';
 import { findUnplayableReason } from './playability.ts';
 import { isSkipped, skipRow, type ParsedRow, type SkippedRow, type SourceRow } from './types.ts';
 
-const MAX_NAME_LENGTH = 200;
-const SAME_SITE_RADIUS_KM = 1.2;
+const maxNameLength = 200;
+const sameSiteRadiusKm = 1.2;
 /** The replacement character, or UTF-8 that was once decoded as Windows-1252 ("MÃ¡laga"). */
-const GARBLED_TEXT_PATTERN = /\ufffd|Ã[\u0080-\u00bf]|â€/;
+const garbledTextPattern = /\ufffd|Ã[\u0080-\u00bf]|â€/;
 
 function screenRow(parsedRow: SourceRow, isOperatorData: boolean): ParsedRow {
   const row = { ...parsedRow, name: cleanText(parsedRow.name) };
-  if (row.name.length > MAX_NAME_LENGTH) {
-    return skipRow(row, 'invalid', `name is longer than ${MAX_NAME_LENGTH} characters`);
+  if (row.name.length > maxNameLength) {
+    return skipRow(row, 'invalid', `name is longer than ${maxNameLength} characters`);
   }
-  if (GARBLED_TEXT_PATTERN.test(row.name)) {
+  if (garbledTextPattern.test(row.name)) {
     return skipRow(row, 'invalid', `name "${row.name}" was garbled by a wrong encoding`);
   }
   const reason = findUnplayableReason(row);
@@ -30,13 +30,13 @@ function screenRow(parsedRow: SourceRow, isOperatorData: boolean): ParsedRow {
 /** "18 Loch" beside a named club is that club's ground. A pitch & putt is a course of its own. */
 function isAnonymousPart(row: SourceRow, findNearby: FindNearby<SourceRow>): boolean {
   if (!isDescriptiveName(row.name) || deriveLayout(row).type === 'pitchPutt') return false;
-  const neighbors = findNearby(row, { radiusKm: SAME_SITE_RADIUS_KM, limit: MAX_NEIGHBOR_COUNT });
+  const neighbors = findNearby(row, { radiusKm: sameSiteRadiusKm, limit: maxNeighborCount });
   return neighbors.some(({ name }) => !isDescriptiveName(name));
 }
 
 /** A geocoder put "River Club" on "Charles River Club", with the par and access of a namesake. */
 function isMisplacedNamesake(row: SourceRow, findNearby: FindNearby<SourceRow>): boolean {
-  return findNearby(row, { radiusKm: SAME_POSITION_KM, limit: MAX_NEIGHBOR_COUNT }).some(
+  return findNearby(row, { radiusKm: samePositionKm, limit: maxNeighborCount }).some(
     ({ name }) =>
       name !== row.name &&
       !namesClubLayout(name) &&

@@ -64,7 +64,7 @@ export interface CourseFile {
 export type Layout = Pick<Course, 'holes' | 'par' | 'type'>;
 
 /** The higher priority wins a field in a merge. */
-export const PRIORITY = { openData: 0, operator: 1, operatorById: 2 } as const;
+export const recordPriorities = { openData: 0, operator: 1, operatorById: 2 } as const;
 
 /** A cleaned row, as stored in `course_records.fields`. */
 export interface RecordFields

@@ -34,7 +34,7 @@ export interface Gazetteer {
 }
 
 /** Historical, abandoned and destroyed places. */
-const UNINHABITED_FEATURE_CODES = new Set(['PPLH', 'PPLQ', 'PPLW']);
+const uninhabitedFeatureCodes = new Set(['PPLH', 'PPLQ', 'PPLW']);
 
 type GetCell = (index: number) => string;
 
@@ -79,7 +79,7 @@ export async function readTowns(filePath: string): Promise<GeoNamesTown[]> {
     population: Math.max(0, parseInt(getCell(14)) || 0),
     timezone: getCell(17),
   }));
-  return towns.filter((town) => town.timezone && !UNINHABITED_FEATURE_CODES.has(town.featureCode));
+  return towns.filter((town) => town.timezone && !uninhabitedFeatureCodes.has(town.featureCode));
 }
 
 function readDivisionNames(filePath: string): Promise<[string, string][]> {

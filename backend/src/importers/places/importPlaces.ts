@@ -1,8 +1,8 @@
 import type pg from 'pg';
 import { replacePlaces, type PlaceCounts } from '../../db/placeWrites.ts';
-import { lockCatalogue, PLACES_SOURCE_NAME, saveSource } from '../../db/sources.ts';
+import { lockCatalogue, placesSourceName, saveSource } from '../../db/sources.ts';
 import { withTransaction } from '../../db/transaction.ts';
-import { GEONAMES_CREDIT } from '../credits.ts';
+import { geonamesCredit } from '../credits.ts';
 import type { Gazetteer } from './geonames.ts';
 import { distinguishNamesakes } from './namesakes.ts';
 import { addPostalLocalities } from './postalLocalities.ts';
@@ -14,7 +14,7 @@ export async function importPlaces(pool: pg.Pool, gazetteer: Gazetteer): Promise
   const places = distinguishNamesakes(addPostalLocalities(townPlaces, gazetteer.postalRows));
   return withTransaction(pool, async (db) => {
     await lockCatalogue(db);
-    await saveSource(db, { name: PLACES_SOURCE_NAME, credit: GEONAMES_CREDIT });
+    await saveSource(db, { name: placesSourceName, credit: geonamesCredit });
     return replacePlaces(db, places);
   });
 }

@@ -1,24 +1,24 @@
 import { getCountryName } from '../../db/countries.ts';
 import type { GeoNamesTown } from './geonames.ts';
 
-const DIVISION_WORDS =
+const divisionWords =
   'prov[ií]nc(?:e|ia|ie)|citt[aà] metropolitana|metropolitan city|d[eé]parte?ment|departamento|' +
   'munic[ií]pio|municipality|municipiul|comuna|commune|gemeente|partido|distrito|arrondissement|' +
   'regierungsbezirk|politischer bezirk|bezirk|landkreis|okres|obshtina|amphoe|kabupaten|kanton|' +
   'canton|(?:royal |metropolitan |city and )?borough(?= of)|(?:state|city and county|county|city)(?= of)';
-const DIVISION_PREFIX_PATTERN = new RegExp(
-  `^(?:${DIVISION_WORDS})(?: autonoma)? (?:(?:of|de|del|di|da|do|du|des|della) |d['’]|dell['’])?`,
+const divisionPrefixPattern = new RegExp(
+  `^(?:${divisionWords})(?: autonoma)? (?:(?:of|de|del|di|da|do|du|des|della) |d['’]|dell['’])?`,
   'iu',
 );
-const DIVISION_SUFFIX_PATTERN = / (?:province|department|kommune?|municipality|council|İlçesi)$/iu;
-const ADJECTIVE_PATTERN =
+const divisionSuffixPattern = / (?:province|department|kommune?|municipality|council|İlçesi)$/iu;
+const adjectivePattern =
   /^(federal|nacional|capital|central|especial|((north|south|east|west)(ern)?[ -]?)+)$/i;
 /** Airport codes and automatic transliterations, which nobody types as a name. */
-const UNUSED_NAME_PATTERN = /^[A-Z]{3}$|^[a-z][a-z' -]*$|^$/;
-const MAX_NAME_LENGTH = 100;
+const unusedNamePattern = /^[A-Z]{3}$|^[a-z][a-z' -]*$|^$/;
+const maxNameLength = 100;
 
 /** Names in common use that CLDR lacks. */
-const COUNTRY_ALIASES: Record<string, string> = {
+const countryAliases: Record<string, string> = {
   AE: 'UAE',
   CZ: 'Czech Republic',
   GB: 'UK Great Britain',
@@ -27,7 +27,7 @@ const COUNTRY_ALIASES: Record<string, string> = {
   US: 'USA of America',
 };
 
-const ABBREVIATIONS: [string, string][] = [
+const abbreviations: [string, string][] = [
   ['Saint', 'St'],
   ['Sankt', 'St'],
   ['Sainte', 'Ste'],
@@ -37,21 +37,20 @@ const ABBREVIATIONS: [string, string][] = [
 
 /** "Provincia de Málaga" becomes "Málaga". "Northern Province" needs both its words. */
 export function removeDivisionWords(name: string): string {
-  const bareName = name.replace(DIVISION_PREFIX_PATTERN, '').replace(DIVISION_SUFFIX_PATTERN, '');
-  return ADJECTIVE_PATTERN.test(bareName) ? name : bareName;
+  const bareName = name.replace(divisionPrefixPattern, '').replace(divisionSuffixPattern, '');
+  return adjectivePattern.test(bareName) ? name : bareName;
 }
 
 export function listAlternateNames({ name, alternateNames }: GeoNamesTown): string[] {
   return alternateNames.filter(
-    (other) =>
-      other !== name && other.length <= MAX_NAME_LENGTH && !UNUSED_NAME_PATTERN.test(other),
+    (other) => other !== name && other.length <= maxNameLength && !unusedNamePattern.test(other),
   );
 }
 
 /** "Saint Andrews" gives "St Andrews", and "St. Louis" gives "Saint Louis". */
 export function listSpellings(name: string): string[] {
   const words = name.split(/[ .-]+/);
-  return ABBREVIATIONS.flatMap(([full, short]) => {
+  return abbreviations.flatMap(([full, short]) => {
     if (!words.includes(full) && !words.includes(short)) return [];
     const [from, to] = words.includes(full) ? [full, short] : [short, full];
     return words.map((word) => (word === from ? to : word)).join(' ');
@@ -66,7 +65,7 @@ export function getCountryNames(countryCode: string): string {
   if (names === undefined) {
     const { language } = new Intl.Locale('und', { region: countryCode }).maximize();
     const localName = new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(countryCode);
-    const alias = COUNTRY_ALIASES[countryCode];
+    const alias = countryAliases[countryCode];
     names = [...new Set([countryCode, getCountryName(countryCode), alias, localName])].join(' ');
     countryNamesByCode.set(countryCode, names);
   }

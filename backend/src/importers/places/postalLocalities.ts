@@ -7,7 +7,7 @@ import { getCountryNames, listSpellings } from './names.ts';
 import type { DraftPlace } from './towns.ts';
 
 /** A postal locality this close to a town of its name is that town. */
-const SAME_TOWN_RADIUS_KM = 20;
+const sameTownRadiusKm = 20;
 
 /** Postal files sort an article last and append remarks: "Algar, El (Partida)" is "El Algar". */
 function cleanPostalName(name: string): string {
@@ -51,7 +51,7 @@ export function addPostalLocalities(places: DraftPlace[], postalRows: PostalRow[
     const postalCodes = listDistinct(rows.map(({ postalCode }) => postalCode));
     const sameTown = townsByName
       .get(foldName(name))
-      ?.find(({ town }) => getDistanceKm(town, row) <= SAME_TOWN_RADIUS_KM)?.town;
+      ?.find(({ town }) => getDistanceKm(town, row) <= sameTownRadiusKm)?.town;
     if (sameTown) {
       sameTown.alternateNames = [...sameTown.alternateNames, ...postalCodes];
       continue;

@@ -16,21 +16,21 @@ export interface DraftPlace extends ImportedPlace {
 }
 
 /** Countries whose addresses name the second-level division as the province or county. */
-const SECOND_LEVEL_PROVINCE_COUNTRIES = new Set(['BE', 'ES', 'FR', 'GB', 'IE', 'IT', 'PH']);
+const secondLevelProvinceCountries = new Set(['BE', 'ES', 'FR', 'GB', 'IE', 'IT', 'PH']);
 /** Countries whose second-level divisions are municipalities. */
-const SECOND_LEVEL_MUNICIPALITY_COUNTRIES = new Set(
+const secondLevelMunicipalityCountries = new Set(
   'AU BG BR CO CU DK DO EE GT HN HR IS JP LT MX NI NL NO PT RO SE SV VE'.split(' '),
 );
 /** Feature codes of a division's seat, the best first. */
-const SEAT_FEATURE_CODES = {
+const seatFeatureCodes = {
   admin1Code: ['PPLA', 'PPLC'],
   admin2Code: ['PPLA2', 'PPLA', 'PPLC'],
 };
-const MIN_CITY_POPULATION = 10_000;
+const minCityPopulation = 10_000;
 
 function getTownKind({ featureCode, population }: GeoNamesTown): ImportedPlace['kind'] {
   if (featureCode === 'PPLX') return 'locality';
-  if (population >= MIN_CITY_POPULATION || /^PPL[AC]$/.test(featureCode)) return 'city';
+  if (population >= minCityPopulation || /^PPL[AC]$/.test(featureCode)) return 'city';
   return featureCode.startsWith('PPLA') ? 'municipality' : 'locality';
 }
 
@@ -48,12 +48,12 @@ interface Division {
 function listDivisions(
   towns: GeoNamesTown[],
   names: Map<string, string>,
-  level: keyof typeof SEAT_FEATURE_CODES,
+  level: keyof typeof seatFeatureCodes,
 ): [string, Division][] {
   return [...groupBy(towns, (town) => town[level])].flatMap(([code, members]) => {
     const fullName = names.get(code);
     if (fullName === undefined) return [];
-    const seat = findSeat(members, SEAT_FEATURE_CODES[level]);
+    const seat = findSeat(members, seatFeatureCodes[level]);
     const name = removeDivisionWords(fullName);
     // The prefix can absorb an article: "Provincia da Coruña" is "A Coruña".
     const hasLostArticle = name !== fullName && seat.name.replace(/^\S{1,2} /, '') === name;
@@ -64,7 +64,7 @@ function listDivisions(
 function toTownPlace(town: GeoNamesTown, divisions: Map<string, Division>): DraftPlace {
   const region = divisions.get(town.admin1Code)?.name ?? '';
   const subregion = divisions.get(town.admin2Code)?.name ?? '';
-  const province = (SECOND_LEVEL_PROVINCE_COUNTRIES.has(town.countryCode) && subregion) || region;
+  const province = (secondLevelProvinceCountries.has(town.countryCode) && subregion) || region;
   const regionCode = town.admin1Code.slice(`${town.countryCode}.`.length);
   const abbreviation = getRegionAbbreviation(regionCode, region);
   return {
@@ -88,12 +88,12 @@ function toTownPlace(town: GeoNamesTown, divisions: Map<string, Division>): Draf
 
 function toDivisionPlaces(code: string, name: string, seat: DraftPlace): DraftPlace[] {
   const isFirstLevel = code.split('.').length === 2;
-  const isProvince = isFirstLevel || SECOND_LEVEL_PROVINCE_COUNTRIES.has(seat.countryCode);
+  const isProvince = isFirstLevel || secondLevelProvinceCountries.has(seat.countryCode);
   const isNamedAfterSeat = foldName(name) === foldName(seat.name);
   // A lesser division with its seat's name and position would only repeat the town.
   if (isNamedAfterSeat && !isProvince) return [];
   if (!isFirstLevel && name === seat.region) return [];
-  const isMunicipality = !isProvince && SECOND_LEVEL_MUNICIPALITY_COUNTRIES.has(seat.countryCode);
+  const isMunicipality = !isProvince && secondLevelMunicipalityCountries.has(seat.countryCode);
   return [
     {
       ...seat,

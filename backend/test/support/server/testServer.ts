@@ -7,15 +7,15 @@ import { feedAdapter } from '../../../src/providers/adapters/feed.ts';
 import { startServer } from '../../../src/server.ts';
 import { createTestDatabase } from '../database.ts';
 
-export const TODAY = '2027-06-10';
+export const today = '2027-06-10';
 
 export function getDate(daysFromToday) {
-  return DateTime.fromISO(TODAY).plus({ days: daysFromToday }).toISODate();
+  return DateTime.fromISO(today).plus({ days: daysFromToday }).toISODate();
 }
 
 /** Starts at noon UTC on `TODAY` and moves only when told to. */
 export function createTestClock() {
-  let timeMs = Date.parse(`${TODAY}T12:00:00Z`);
+  let timeMs = Date.parse(`${today}T12:00:00Z`);
   return {
     getNow: () => new Date(timeMs),
     advanceSeconds: (seconds) => (timeMs += seconds * 1000),
@@ -41,9 +41,9 @@ export function createApiClient(port) {
     request(`http://127.0.0.1:${port}`).get(path).set(headers);
   return {
     get,
-    getTeeTimes: (courseId, date = TODAY, extraQuery = '') =>
+    getTeeTimes: (courseId, date = today, extraQuery = '') =>
       get(`/courses/${courseId}/teetimes?date=${date}${extraQuery}`),
-    getBatch: (courseIds, date = TODAY) => get(`/teetimes?date=${date}&courseIds=${courseIds}`),
+    getBatch: (courseIds, date = today) => get(`/teetimes?date=${date}&courseIds=${courseIds}`),
   };
 }
 

@@ -3,7 +3,7 @@ import type { Position } from '../../geometry.ts';
 import { ImportError } from '../../importError.ts';
 import { skipRow, type ParsedRow, type SourceRow } from '../types.ts';
 
-export const COORDINATE_COLUMNS = {
+export const coordinateColumns = {
   lat: { isRequired: true, aliases: ['latitude'] },
   lng: { isRequired: true, aliases: ['longitude', 'lon', 'long'] },
 };

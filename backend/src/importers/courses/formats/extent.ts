@@ -5,7 +5,7 @@ export interface Extent extends Position {
   areaHectares?: number;
 }
 
-const HECTARES_PER_SQUARE_KM = 100;
+const hectaresPerSquareKm = 100;
 
 function wrapLongitude(lng: number): number {
   return Math.abs(lng) > 180 ? lng - Math.sign(lng) * 360 : lng;
@@ -30,6 +30,6 @@ export function getExtent(positions: Position[]): Extent | undefined {
   return {
     lat,
     lng: wrapLongitude(first.lng + (west + east) / 2),
-    areaHectares: widthKm * heightKm * HECTARES_PER_SQUARE_KM || undefined,
+    areaHectares: widthKm * heightKm * hectaresPerSquareKm || undefined,
   };
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { OPENSTREETMAP_CREDIT } from '../../credits.ts';
+import { openstreetmapCredit } from '../../credits.ts';
 import type { Position } from '../../geometry.ts';
 import { ImportError } from '../../importError.ts';
 import { assertRowCount } from '../../inputFile.ts';
@@ -7,8 +7,8 @@ import { skipRow, type CourseFile, type ParsedRow } from '../types.ts';
 import { getExtent } from './extent.ts';
 import { convertTags } from './osmTags.ts';
 
-const OSM_ID_PATTERN = /^(node|way|relation)\/\d+$/;
-const NO_POSITION_DETAIL = 'it has no valid WGS 84 coordinates';
+const osmIdPattern = /^(node|way|relation)\/\d+$/;
+const noPositionDetail = 'it has no valid WGS 84 coordinates';
 
 const tagsSchema = z.record(z.string(), z.unknown());
 const bboxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
@@ -57,14 +57,14 @@ function convertFeature(value: unknown, index: number): ParsedRow {
   const location = `feature ${index + 1}`;
   const { data: feature } = featureSchema.safeParse(value);
   const extent = feature && getExtent(listPositions(feature.geometry.coordinates));
-  if (!extent) return skipRow({ location }, 'invalid', NO_POSITION_DETAIL);
+  if (!extent) return skipRow({ location }, 'invalid', noPositionDetail);
 
   const properties = feature.properties ?? {};
   const tags = { ...properties, ...tagsSchema.safeParse(properties.tags).data };
   // Any other feature id may be a mere index, which the next export changes.
   const key = [feature.id, tags['@id'], tags.id, `${tags.osm_type}/${tags.osm_id}`]
     .map(String)
-    .find((id) => OSM_ID_PATTERN.test(id));
+    .find((id) => osmIdPattern.test(id));
   extent.areaHectares ??= getBboxAreaHectares(feature.bbox ?? properties.bbox);
   return convertTags({ location, key }, extent, tags);
 }
@@ -87,7 +87,7 @@ function convertElement(value: unknown, index: number): ParsedRow[] {
   const origin = { location, key: `${element.type}/${element.id}` };
   const extent = getExtent(listElementPositions(element));
   if (extent) return [convertTags(origin, extent, element.tags)];
-  return [skipRow(origin, 'invalid', `${NO_POSITION_DETAIL}; end the query with "out center;"`)];
+  return [skipRow(origin, 'invalid', `${noPositionDetail}; end the query with "out center;"`)];
 }
 
 function parseJson(text: string): unknown {
@@ -107,11 +107,11 @@ export function parseCourseJson(text: string): CourseFile {
     // Overpass reports a timeout with status 200 and a partial list.
     if (remark?.includes('error')) throw new ImportError(`Overpass failed: ${remark}`);
     const rows = elements.flatMap(convertElement);
-    return { format: 'Overpass JSON', credit: OPENSTREETMAP_CREDIT, rows, warnings: [] };
+    return { format: 'Overpass JSON', credit: openstreetmapCredit, rows, warnings: [] };
   }
   const rows = (type === 'Feature' ? [json] : features)?.map(convertFeature);
   if (!rows)
     throw new ImportError('The JSON has neither GeoJSON "features" nor Overpass "elements".');
   const isOsm = /openstreetmap|"(golf_course|osm_id)"/i.test(text) || rows.some((row) => row.key);
-  return { format: 'GeoJSON', credit: isOsm ? OPENSTREETMAP_CREDIT : null, rows, warnings: [] };
+  return { format: 'GeoJSON', credit: isOsm ? openstreetmapCredit : null, rows, warnings: [] };
 }

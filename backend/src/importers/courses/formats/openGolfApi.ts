@@ -1,15 +1,15 @@
 import type { Course } from '../../../contract/course.ts';
 import { groupBy } from '../../collections.ts';
-import { OPENGOLFAPI_CREDIT } from '../../credits.ts';
+import { opengolfapiCredit } from '../../credits.ts';
 import { parseCsvTable } from '../../csv.ts';
 import type { CourseFile } from '../types.ts';
-import { convertCsvRows, COORDINATE_COLUMNS, parseDecimal, parsePosition } from './cells.ts';
+import { convertCsvRows, coordinateColumns, parseDecimal, parsePosition } from './cells.ts';
 
 // `holes` counts filled scorecard cells and `country` is "US" for Canada too, so both are left out.
-const COLUMNS = {
+const csvColumns = {
   id: { isRequired: true },
   name: { isRequired: true },
-  ...COORDINATE_COLUMNS,
+  ...coordinateColumns,
   state: {},
   city: {},
   type: {},
@@ -19,10 +19,10 @@ const COLUMNS = {
   address: {},
 };
 
-type Cells = Record<keyof typeof COLUMNS, string>;
+type Cells = Record<keyof typeof csvColumns, string>;
 
-const FORMATTED_PHONE_PATTERN = /^\+|\d{3}\D+\d{3}\D+\d{4}/;
-const MAX_STATE_COUNT_PER_PHONE = 2;
+const formattedPhonePattern = /^\+|\d{3}\D+\d{3}\D+\d{4}/;
+const maxStateCountPerPhone = 2;
 
 /** Recognises the export by columns that no other course list has. */
 export function isOpenGolfApiCsv(text: string): boolean {
@@ -65,7 +65,7 @@ function createPhoneFilter(rows: Cells[]): (cells: Cells) => boolean {
   const getAreaKey = ({ state, phone }: Cells): string =>
     `${state} ${phone.replace(/\D/g, '').replace(/^1/, '').slice(0, 3)}`;
   const areaKeys = new Set(
-    rows.filter(({ phone }) => FORMATTED_PHONE_PATTERN.test(phone)).map(getAreaKey),
+    rows.filter(({ phone }) => formattedPhonePattern.test(phone)).map(getAreaKey),
   );
   const stateCounts = new Map(
     [...groupBy(rows, ({ phone }) => phone)].map(([phone, group]) => [
@@ -76,11 +76,11 @@ function createPhoneFilter(rows: Cells[]): (cells: Cells) => boolean {
   return (cells) =>
     areaKeys.has(getAreaKey(cells)) &&
     !/^\d+\.\d+$/.test(cells.phone) &&
-    (stateCounts.get(cells.phone) ?? 0) <= MAX_STATE_COUNT_PER_PHONE;
+    (stateCounts.get(cells.phone) ?? 0) <= maxStateCountPerPhone;
 }
 
 export function parseOpenGolfApiCsv(text: string): CourseFile {
-  const table = parseCsvTable(text, COLUMNS);
+  const table = parseCsvTable(text, csvColumns);
   const hasTrustedPhone = createPhoneFilter(table.rows.map((row) => row.values));
   const rows = convertCsvRows(table.rows, (cells) => ({
     key: cells.id || undefined,
@@ -95,5 +95,5 @@ export function parseOpenGolfApiCsv(text: string): CourseFile {
     par: parseDecimal(cells.par),
     access: parseAccess(cells.type),
   }));
-  return { format: 'OpenGolfAPI CSV', credit: OPENGOLFAPI_CREDIT, rows, warnings: [] };
+  return { format: 'OpenGolfAPI CSV', credit: opengolfapiCredit, rows, warnings: [] };
 }

@@ -7,11 +7,11 @@ import { parseCsvTable } from '../../csv.ts';
 import { ImportError } from '../../importError.ts';
 import { cleanText, foldName } from '../../text.ts';
 import { skipRow, type CourseFile, type ParsedRow, type SourceRow } from '../types.ts';
-import { convertCsvRows, COORDINATE_COLUMNS, parseDecimal, parsePosition } from './cells.ts';
+import { convertCsvRows, coordinateColumns, parseDecimal, parsePosition } from './cells.ts';
 
-const COLUMNS = {
+const csvColumns = {
   name: { isRequired: true },
-  ...COORDINATE_COLUMNS,
+  ...coordinateColumns,
   id: { aliases: ['courseId'] },
   address: {},
   municipality: { aliases: ['city', 'town'] },
@@ -30,25 +30,25 @@ const COLUMNS = {
   bookingMethods: {},
 };
 
-type Cells = Record<keyof typeof COLUMNS, string>;
+type Cells = Record<keyof typeof csvColumns, string>;
 
 /** The accepted values of a column, each with its other spellings. */
-const TYPE_SPELLINGS = {
+const typeSpellings = {
   eighteen: ['18-hole'],
   nine: ['9-hole'],
   par3: [],
   executive: [],
   pitchPutt: ['pitch and putt'],
 };
-const ACCESS_SPELLINGS = { public: [], private: [], unknown: [] };
-const COUNTRY_CODES = new Map<string, string>(
+const accessSpellings = { public: [], private: [], unknown: [] };
+const countryCodes = new Map<string, string>(
   Object.values(getAllCountries()).flatMap(({ id, name }) => [
     [foldName(id), id],
     [foldName(name), id],
   ]),
 ).set('xk', 'XK');
 /** What people type in place of an empty cell. */
-const NO_VALUE_PATTERN = /^(#?n\/a|null|[-–—])$/i;
+const noValuePattern = /^(#?n\/a|null|[-–—])$/i;
 
 function parseChoice<Value extends string>(
   column: string,
@@ -79,7 +79,7 @@ function parsePar(text: string): number | undefined {
 }
 
 function parseCountryCode(text: string): string | undefined {
-  const countryCode = COUNTRY_CODES.get(foldName(text));
+  const countryCode = countryCodes.get(foldName(text));
   if (text === '' || countryCode) return countryCode;
   throw new ImportError(`countryCode "${text}" is not an ISO 3166 code such as ES`);
 }
@@ -105,7 +105,7 @@ function parseBookingMethods({ bookingUrl, bookingMethods }: Cells): BookingMeth
 
 function toFields(typedCells: Cells): Omit<SourceRow, 'location'> {
   const cells = Object.fromEntries(
-    Object.entries(typedCells).map(([name, text]) => [name, text.replace(NO_VALUE_PATTERN, '')]),
+    Object.entries(typedCells).map(([name, text]) => [name, text.replace(noValuePattern, '')]),
   ) as Cells;
   const courseId = parseCourseId(cells.id);
   return {
@@ -123,8 +123,8 @@ function toFields(typedCells: Cells): Omit<SourceRow, 'location'> {
     email: cells.email,
     holes: parseHoles(cells.holes),
     par: parsePar(cells.par),
-    type: parseChoice('type', cells.type, TYPE_SPELLINGS),
-    access: parseChoice('access', cells.access, ACCESS_SPELLINGS),
+    type: parseChoice('type', cells.type, typeSpellings),
+    access: parseChoice('access', cells.access, accessSpellings),
     facilities: cells.facilities.split(/[;,|]/).map(cleanText).filter(Boolean),
     bookingMethods: parseBookingMethods(cells),
   };
@@ -140,7 +140,7 @@ function rejectRepeatedIds(rows: ParsedRow[]): ParsedRow[] {
 }
 
 export function parseOperatorCsv(text: string): CourseFile {
-  const { rows, ignoredHeaders } = parseCsvTable(text, COLUMNS);
+  const { rows, ignoredHeaders } = parseCsvTable(text, csvColumns);
   return {
     format: 'CSV',
     credit: null,

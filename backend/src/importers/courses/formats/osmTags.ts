@@ -6,13 +6,13 @@ import type { Extent } from './extent.ts';
 
 type GetTag = (...keys: string[]) => string;
 
-const ACCESS_BY_TAG = new Map<string, Course['access']>([
+const accessByTag = new Map<string, Course['access']>([
   ...['private', 'members', 'no', 'military'].map((tag) => [tag, 'private'] as const),
   ...['yes', 'public', 'permissive', 'customers'].map((tag) => [tag, 'public'] as const),
 ]);
 
 /** A facility is present when one of its tags is "yes". */
-const FACILITY_TAGS = {
+const facilityTags = {
   drivingRange: ['golf:driving_range', 'driving_range'],
   puttingGreen: ['golf:putting_green', 'putting_green'],
   proShop: ['golf:pro_shop', 'pro_shop'],
@@ -88,8 +88,8 @@ export function convertTags(
     holes: Number(getTag('golf:holes', 'holes') || getTag('golf:course')) || taggedLayout.holes,
     par: Number(getTag('golf:par', 'par')) || undefined,
     type: taggedLayout.type,
-    access: ACCESS_BY_TAG.get(getTag('access')),
-    facilities: Object.entries(FACILITY_TAGS)
+    access: accessByTag.get(getTag('access')),
+    facilities: Object.entries(facilityTags)
       .filter(([, keys]) => getTag(...keys) === 'yes')
       .map(([facility]) => facility),
     bookingMethods: bookingUrl ? [{ kind: 'online', value: bookingUrl }] : [],
