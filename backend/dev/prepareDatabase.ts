@@ -4,6 +4,7 @@ import { runMigrations } from '../src/db/migrate.ts';
 import { assertDatabaseReachable, createPool } from '../src/db/pool.ts';
 import { withTransaction } from '../src/db/transaction.ts';
 import { getErrorMessage } from '../src/errors.ts';
+import { runMaintenanceQuery } from './maintenanceDatabase.ts';
 import { seedDemoCourses } from './seed/courses.ts';
 import { seedPlaces } from './seed/places.ts';
 
@@ -17,20 +18,15 @@ async function isDatabaseMissing(pool: pg.Pool): Promise<boolean> {
 }
 
 async function createDatabase(databaseUrl: string): Promise<void> {
-  const url = new URL(databaseUrl);
-  const name = decodeURIComponent(url.pathname.slice(1));
-  url.pathname = 'postgres';
-  const maintenancePool = createPool(url.href);
+  const name = decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
   try {
-    await maintenancePool.query(`CREATE DATABASE ${pg.escapeIdentifier(name)}`);
+    await runMaintenanceQuery(databaseUrl, `CREATE DATABASE ${pg.escapeIdentifier(name)}`);
   } catch (error) {
     throw new Error(
       `Cannot create the database "${name}" (${getErrorMessage(error)}). ` +
         'Create it, or give the role in DATABASE_URL the CREATEDB privilege.',
       { cause: error },
     );
-  } finally {
-    await maintenancePool.end();
   }
 }
 

@@ -37,7 +37,7 @@ CREATE TABLE course_records (
   source text NOT NULL REFERENCES sources (name) ON DELETE CASCADE,
   key text NOT NULL,
   course_id text NOT NULL REFERENCES courses (id) ON DELETE CASCADE,
-  -- Null for a course that was inserted finished: no import merges anything into it.
+  -- Null for a course of the dev seed: no import merges anything into it.
   fields jsonb,
   PRIMARY KEY (source, key)
 );

@@ -1,12 +1,12 @@
 import { pino } from 'pino';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { prepareDatabase } from '../dev/prepareDatabase.ts';
-import { insertCourse } from './support/server/courses.ts';
-import { useTestDatabase } from './support/server/testServer.ts';
+import { insertCourse } from './support/courses.ts';
+import { useTestDatabase } from './support/database.ts';
 
 const database = useTestDatabase();
 
-it('adds no demo course beside an existing course', async () => {
+test('adds no demo course beside an existing course', async () => {
   await insertCourse(database.pool, 'real');
 
   await prepareDatabase(database.url, pino({ enabled: false }));

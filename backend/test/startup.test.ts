@@ -1,22 +1,22 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { createEmptyDatabase } from '../dev/temporaryDatabase.ts';
 import { parseConfig } from '../src/config.ts';
-import { createTestDatabase } from './support/database.ts';
-import { serveOnLoopback } from './support/server/loopback.ts';
-import { runEntry } from './support/server/serverProcess.ts';
-import { startDatabaseProxy } from './support/server/tcpProxy.ts';
-import { startTestServer, useTestDatabase } from './support/server/testServer.ts';
+import { useTestDatabase } from './support/database.ts';
+import { serveOnLoopback } from './support/loopback.ts';
+import { runEntry } from './support/serverProcess.ts';
+import { startDatabaseProxy } from './support/tcpProxy.ts';
+import { startTestServer } from './support/testServer.ts';
 
 const database = useTestDatabase();
 
-async function createEmptyDatabase() {
-  const emptyDatabase = await createTestDatabase();
+async function createUnmigratedDatabase() {
+  const emptyDatabase = await createEmptyDatabase();
   onTestFinished(emptyDatabase.drop);
-  await emptyDatabase.pool.query('DROP SCHEMA public CASCADE; CREATE SCHEMA public');
   return emptyDatabase;
 }
 
 describe('configuration', () => {
-  it.each([
+  test.each([
     ['PORT', 'http'],
     ['PORT', '70000'],
     ['VALHALLA_URL', 'localhost:8002'],
@@ -28,13 +28,13 @@ describe('configuration', () => {
     expect(() => parseConfig(environment)).toThrow(`${name} is invalid`);
   });
 
-  it('treats an empty variable as unset', () => {
+  test('treats an empty variable as unset', () => {
     const config = parseConfig({ DATABASE_URL: database.url, PORT: '', VALHALLA_URL: '' });
 
     expect([config.PORT, config.VALHALLA_URL]).toEqual([4000, undefined]);
   });
 
-  it('keeps the value of an invalid DATABASE_URL out of the error', () => {
+  test('keeps the value of an invalid DATABASE_URL out of the error', () => {
     expect(() => parseConfig({ DATABASE_URL: 'mysql://user:secret@host/db' })).toThrow(
       /^DATABASE_URL is invalid(?!.*secret)/,
     );
@@ -52,26 +52,26 @@ describe.each([
     expect(stderr.trim().split('\n')).toEqual([expect.stringContaining(expectedText)]);
   }
 
-  it('says to set a missing DATABASE_URL', async () => {
+  test('says to set a missing DATABASE_URL', async () => {
     await expectOneErrorLine({}, 'DATABASE_URL is not set');
   });
 
-  it('says that the database is unreachable', async () => {
+  test('says that the database is unreachable', async () => {
     const proxy = await startDatabaseProxy(database);
     proxy.cut();
 
     await expectOneErrorLine({ DATABASE_URL: proxy.url }, 'Cannot connect to PostgreSQL');
   });
 
-  it('says to migrate an empty database', async () => {
-    const { url } = await createEmptyDatabase();
+  test('says to migrate an empty database', async () => {
+    const { url } = await createUnmigratedDatabase();
 
     await expectOneErrorLine({ DATABASE_URL: url }, 'npm run cli -- migrate');
   });
 });
 
-it('starts after the migrate command has run on an empty database', async () => {
-  const emptyDatabase = await createEmptyDatabase();
+test('starts after the migrate command has run on an empty database', async () => {
+  const emptyDatabase = await createUnmigratedDatabase();
 
   await runEntry(['src/cli.ts', 'migrate'], { DATABASE_URL: emptyDatabase.url });
 
@@ -79,7 +79,7 @@ it('starts after the migrate command has run on an empty database', async () => 
   expect((await server.get('/courses?lat=0&lng=0')).body).toEqual([]);
 });
 
-it('names a port that is in use', async () => {
+test('names a port that is in use', async () => {
   const { port } = new URL(await serveOnLoopback(() => {}));
 
   const server = startTestServer(database, { environment: { PORT: port } });

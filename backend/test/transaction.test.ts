@@ -1,7 +1,7 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import { withTransaction } from '../src/db/transaction.ts';
-import { insertCourse } from './support/server/courses.ts';
-import { useTestDatabase } from './support/server/testServer.ts';
+import { insertCourse } from './support/courses.ts';
+import { useTestDatabase } from './support/database.ts';
 
 const database = useTestDatabase();
 
@@ -9,13 +9,13 @@ async function countCourses() {
   return (await database.pool.query('SELECT 1 FROM courses')).rowCount;
 }
 
-it('commits when the action resolves', async () => {
+test('commits when the action resolves', async () => {
   await withTransaction(database.pool, (client) => insertCourse(client, 'c1'));
 
   expect(await countCourses()).toBe(1);
 });
 
-it('rolls back and rethrows when the action rejects', async () => {
+test('rolls back and rethrows when the action rejects', async () => {
   const transaction = withTransaction(database.pool, async (client) => {
     await insertCourse(client, 'c1');
     throw new Error('Action failed.');

@@ -218,7 +218,7 @@ export type Place = {
   id: string;
   name: string;
   kind: 'city' | 'municipality' | 'province' | 'locality' | 'course';
-  /** Distinguishes namesakes. Empty when unknown. */
+  /** Distinguishes places of the same name. Empty when unknown. */
   region: string;
   country: string;
   countryCode: string;

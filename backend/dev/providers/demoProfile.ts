@@ -1,5 +1,5 @@
 import type { Course, CourseType } from '../../src/contract/course.ts';
-import { createRandom } from './random.ts';
+import { createRandom } from '../random.ts';
 
 export const demoCourseIdPrefix = 'demo-';
 

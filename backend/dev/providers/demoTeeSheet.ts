@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
+import { createRandom } from '../random.ts';
 import { convertPrice } from './demoPrices.ts';
 import { getDemoProfile, type DemoProfile } from './demoProfile.ts';
-import { createRandom } from './random.ts';
 import type { SheetRound, SheetSlot } from './teeSheet.ts';
 
 export interface DemoCourse {
@@ -40,7 +40,7 @@ function listRounds(
   return hour >= 8 && hour < 12 ? [fullRound] : [fullRound, halfRound];
 }
 
-/** Invents a day's open slots. The same course and date give the same slots. */
+/** Generates a day's open slots. The same course and date give the same slots. */
 export function generateDemoSlots(course: DemoCourse, date: string): SheetSlot[] {
   const profile = getDemoProfile(course.courseId);
   const day = DateTime.fromISO(date, { zone: course.timezone });

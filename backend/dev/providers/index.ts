@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { ProviderError } from '../../src/providers/providerError.ts';
 import { createAdapterRegistry } from '../../src/providers/registry.ts';
 import type { Adapter, AdapterRegistry, TeeTimeRequest } from '../../src/providers/types.ts';
+import { startLoopbackServer } from '../loopbackServer.ts';
 import { demoBaseUrl, demoCourseIdPrefix } from './demoProfile.ts';
 import { generateDemoSlots } from './demoTeeSheet.ts';
 import { fakesByAdapter } from './fakes/index.ts';
-import { startLoopbackServer } from './loopbackServer.ts';
 import type { FindSlots } from './teeSheet.ts';
 import { testCredentials } from './testCredentials.ts';
 

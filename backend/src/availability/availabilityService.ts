@@ -75,7 +75,7 @@ export class AvailabilityService {
     const now = this.context.clock();
     assertDateInRange(date, getWorldwideDateRange(now));
 
-    // A few milliseconds here save the app a round trip for the courses that it would just miss.
+    // Waiting a few milliseconds saves the app a round trip for replies that are being stored.
     await this.refresher.waitForArrivedReplies(courseIds, date);
     const entries = await findAvailabilityEntries(this.context.db, courseIds, date, { now });
     const items = entries.flatMap(({ courseId, fresh }) =>

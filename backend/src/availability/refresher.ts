@@ -97,7 +97,7 @@ export class Refresher {
   private start(key: string, target: RefreshTarget, mode: 'prefetch' | 'awaited'): RefreshResult {
     const provider = this.providers.getProvider(target.integration);
     // The lease is taken when the task leaves the queue, so an idle replica can get there first.
-    const task = async (releaseSlot: () => void): Promise<LeasedFetch | undefined> =>
+    const runFetch = async (releaseSlot: () => void): Promise<LeasedFetch | undefined> =>
       this.isAbandoned(key)
         ? undefined
         : fetchUnderLease(this.context, provider, target, () => {
@@ -106,8 +106,8 @@ export class Refresher {
           });
     const queuedFetch =
       mode === 'prefetch'
-        ? provider.gateway.enqueuePrefetch(key, task)
-        : provider.gateway.enqueueAwaited(task);
+        ? provider.gateway.enqueuePrefetch(key, runFetch)
+        : provider.gateway.enqueueAwaited(runFetch);
 
     const result = queuedFetch
       .then((fetch) => fetch && storeOutcome(this.context, provider, target, fetch))

@@ -1,9 +1,9 @@
 export const defaultAvailabilitySettings = {
-  /** How long a request waits for tee times. The app gives up after 8 s. */
+  /** How long a request waits for tee times. The app's timeout is 8 s. */
   requestTimeoutMs: 7500,
   /** One adapter fetch, with all of its HTTP calls and rate limit delays. */
   fetchTimeoutMs: 7000,
-  /** Renewed during a fetch, so it only bounds the takeover from a replica that died. */
+  /** Renewed during a fetch, so it only bounds the takeover from a replica that crashed. */
   leaseDurationMs: 3000,
   leasePollIntervalMs: 50,
   /** Stops a failing course from using up its provider's rate limit. */

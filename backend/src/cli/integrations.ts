@@ -11,8 +11,8 @@ import { importIntegrations } from '../importers/integrations.ts';
 import { parseIntegration, type IntegrationInput } from '../providers/parseIntegration.ts';
 import { createAdapterRegistry } from '../providers/registry.ts';
 import type { AdapterRegistry } from '../providers/types.ts';
-import { checkIntegration } from './integrationsCheck.ts';
-import { printTable } from './integrationsTable.ts';
+import { checkIntegration } from './checkIntegration.ts';
+import { printTable } from './printTable.ts';
 import { withDatabase } from './withDatabase.ts';
 
 const maxFoundCourses = 50;

@@ -4,6 +4,8 @@ export const courseTypeSchema = z
   .enum(['eighteen', 'nine', 'par3', 'executive', 'pitchPutt'])
   .meta({ id: 'CourseType' });
 
+export const holeCounts = [9, 18, 27, 36] as const;
+
 export const bookingMethodSchema = z
   .object({
     kind: z.enum(['online', 'phone', 'email', 'walkIn']),
@@ -25,7 +27,7 @@ export const courseSchema = z
     phone: z.string().nullable(),
     website: z.string().nullable(),
     email: z.string().nullable(),
-    holes: z.literal([9, 18, 27, 36]).nullable(),
+    holes: z.literal(holeCounts).nullable(),
     par: z.int().nullable(),
     type: courseTypeSchema.nullable(),
     access: z.enum(['public', 'private', 'unknown']),

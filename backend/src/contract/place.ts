@@ -5,7 +5,7 @@ export const placeSchema = z
     id: z.string().describe('For kind "course", the course id.'),
     name: z.string(),
     kind: z.enum(['city', 'municipality', 'province', 'locality', 'course']),
-    region: z.string().describe('Distinguishes namesakes. Empty when unknown.'),
+    region: z.string().describe('Distinguishes places of the same name. Empty when unknown.'),
     country: z.string(),
     countryCode: z.string(),
     lat: z.number(),

@@ -1,12 +1,10 @@
 import { z } from 'zod';
+import { decimalPattern } from '../text.ts';
 import { courseTypeSchema } from './course.ts';
 
 export const maxCourseCount = 100;
 export const searchRangeDays = 14;
 
-const decimalPattern = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
-
-/** Unlike `z.coerce.number()`, this refuses "" and "0x10". */
 function fromDecimalText<Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<Schema>> {
   const parseDecimal = (value: unknown): unknown =>
     typeof value === 'string' && decimalPattern.test(value) ? Number(value) : value;
@@ -113,5 +111,4 @@ export const routesQuerySchema = z.object({
   ),
 });
 
-export type Position = z.infer<typeof positionSchema>;
 export type CoursesQuery = z.infer<typeof coursesQuerySchema>;

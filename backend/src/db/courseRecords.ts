@@ -15,7 +15,7 @@ export interface MergedCourse {
   mergeResult: StoredCourse | null;
 }
 
-/** The records of every source, except those of courses that were inserted finished. */
+/** The records of every source, except those of seeded courses. */
 export async function listCourseRecords<Fields>(db: Queryable): Promise<CourseRecord<Fields>[]> {
   const { rows } = await db.query<CourseRecord<Fields>>(
     `SELECT source, key, course_id AS "courseId", fields FROM course_records
@@ -70,13 +70,8 @@ export async function saveMergeResults(db: Queryable, courses: StoredCourse[]): 
   );
 }
 
-export async function listIntegratedCourseIds(db: Queryable): Promise<Set<string>> {
-  const { rows } = await db.query<{ id: string }>('SELECT course_id AS id FROM integrations');
-  return new Set(rows.map((row) => row.id));
-}
-
-/** The courses that `insertFinishedCourses` stored, under `source` or under any source. */
-export async function listFinishedCourseIds(db: Queryable, source?: string): Promise<string[]> {
+/** The courses that the dev seed inserted without importing, under `source` or under any source. */
+export async function listSeededCourseIds(db: Queryable, source?: string): Promise<string[]> {
   const { rows } = await db.query<{ id: string }>(
     `SELECT course_id AS id FROM course_records
      WHERE fields IS NULL AND source = coalesce($1, source)`,

@@ -1,7 +1,6 @@
 import type { Course } from '../contract/course.ts';
 import { queryInBatches } from './batches.ts';
 import type { Queryable } from './queryable.ts';
-import { saveSource } from './sources.ts';
 
 /** A row of `courses`. The omitted fields come from the course's integration. */
 export type StoredCourse = Omit<Course, 'availabilityMode' | 'bookingWindowDays'>;
@@ -24,25 +23,6 @@ export async function saveCourses(db: Queryable, courses: StoredCourse[]): Promi
        booking_methods = excluded.booking_methods`,
     courses,
   );
-}
-
-/**
- * Stores courses as they are, under a source that `remove-source` can remove. No import merges
- * other rows into them. Call it inside a transaction.
- */
-export async function insertFinishedCourses(
-  db: Queryable,
-  sourceName: string,
-  courses: StoredCourse[],
-): Promise<void> {
-  await saveSource(db, { name: sourceName, credit: null });
-  await saveCourses(db, courses);
-  await db.query(
-    `INSERT INTO course_records (source, key, course_id)
-     SELECT $1, id, id FROM unnest($2::text[]) AS id ON CONFLICT DO NOTHING`,
-    [sourceName, courses.map((course) => course.id)],
-  );
-  await analyzeCourses(db);
 }
 
 export async function deleteCourses(db: Queryable, courseIds: string[]): Promise<void> {

@@ -118,3 +118,8 @@ export async function recordIntegrationError(
     [courseId, message],
   );
 }
+
+export async function listIntegratedCourseIds(db: Queryable): Promise<Set<string>> {
+  const { rows } = await db.query<{ id: string }>('SELECT course_id AS id FROM integrations');
+  return new Set(rows.map((row) => row.id));
+}

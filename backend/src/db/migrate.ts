@@ -1,13 +1,14 @@
 import { readdir } from 'node:fs/promises';
 import { parse } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { runner } from 'node-pg-migrate';
 import type { Queryable } from './queryable.ts';
 
 const migrationsDirectory = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Applies the pending migrations and returns their names. */
 export async function runMigrations(databaseUrl: string): Promise<string[]> {
+  // Imported on use, since every other command and the server only check for pending migrations.
+  const { runner } = await import('node-pg-migrate');
   const migrations = await runner({
     databaseUrl,
     dir: migrationsDirectory,

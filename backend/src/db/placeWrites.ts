@@ -24,12 +24,6 @@ export interface PlaceCounts {
   removed: number;
 }
 
-/** A town from which a course can take its municipality and province. */
-export interface Town extends Pick<Place, 'name' | 'countryCode' | 'lat' | 'lng' | 'timezone'> {
-  province: string;
-  regionCode: string;
-}
-
 const laterWordPenalty = 4;
 /** A large city's other names are translations in use; a small town's are mostly historical. */
 const alternateNamePenaltySql = 'CASE WHEN population >= 100000 THEN 5 ELSE 7 END';
@@ -106,14 +100,4 @@ export async function replacePlaces(db: Queryable, places: ImportedPlace[]): Pro
     unchanged: places.length - changedPlaces.length,
     removed: staleIds.length - updated,
   };
-}
-
-/** Every town of the gazetteer, the most populous first. */
-export async function listTowns(db: Queryable): Promise<Town[]> {
-  const { rows } = await db.query<Town>(
-    `SELECT name, country_code AS "countryCode", lat, lng, timezone,
-       course_province AS province, region_code AS "regionCode"
-     FROM places WHERE course_province IS NOT NULL ORDER BY population DESC, id`,
-  );
-  return rows;
 }

@@ -65,7 +65,7 @@ function extractZip(bytes: Buffer, maxBytes: number): Uint8Array {
   );
 }
 
-function decompress(bytes: Buffer, maxBytes: number): Uint8Array {
+function decompressBytes(bytes: Buffer, maxBytes: number): Uint8Array {
   const signature = bytes.toString('hex', 0, 4);
   if (signature.startsWith('1f8b')) return gunzipSync(bytes, { maxOutputLength: maxBytes });
   return signature === '504b0304' ? extractZip(bytes, maxBytes) : bytes;
@@ -85,7 +85,7 @@ function describeReadError(error: NodeJS.ErrnoException, maxBytes: number): stri
 /** Reads a UTF-8 file or http(s) URL, which may be gzipped or a ZIP archive of one file. */
 export async function readInputText(location: string, maxBytes = maxInputBytes): Promise<string> {
   try {
-    const bytes = decompress(await readBytes(location, maxBytes), maxBytes);
+    const bytes = decompressBytes(await readBytes(location, maxBytes), maxBytes);
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch (error) {
     const cause = describeReadError(error as NodeJS.ErrnoException, maxBytes);

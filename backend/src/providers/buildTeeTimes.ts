@@ -1,3 +1,4 @@
+import { groupBy } from '../collections.ts';
 import { allPlayerCounts, type Offer } from './offer.ts';
 import { isRestrictedRate } from './restrictedRates.ts';
 import type { FetchedTeeTime, TeeTimeRequest } from './types.ts';
@@ -26,14 +27,9 @@ function compareOffers(left: Offer, right: Offer): number {
 
 /** A slot is one start, round length and side. Slots are in start order, their offers cheapest first. */
 function groupBySlot(offers: Offer[]): Offer[][] {
-  const offersBySlot = new Map<string, Offer[]>();
-  for (const offer of offers.toSorted(compareOffers)) {
-    const slotKey = `${getEpochMinute(offer)}:${offer.holes}:${offer.sideName ?? ''}`;
-    const slotOffers = offersBySlot.get(slotKey) ?? [];
-    slotOffers.push(offer);
-    offersBySlot.set(slotKey, slotOffers);
-  }
-  return [...offersBySlot.values()];
+  const getSlotKey = (offer: Offer): string =>
+    `${getEpochMinute(offer)}:${offer.holes}:${offer.sideName ?? ''}`;
+  return [...groupBy(offers.toSorted(compareOffers), getSlotKey).values()];
 }
 
 /** Gives each party size its cheapest visitor rate, and joins sizes with the same price and link. */

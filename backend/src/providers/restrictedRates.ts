@@ -1,3 +1,5 @@
+import { foldName } from '../text.ts';
+
 function createWordPattern(words: string[]): RegExp {
   return new RegExp(`(?<![a-z])(${words.join('|')})(e?s)?(?![a-z])`);
 }
@@ -6,7 +8,7 @@ function createWordPattern(words: string[]): RegExp {
 const personalStatusPattern = createWordPattern([
   ...['junior', 'jr', 'child', 'children', 'kid', 'youth', 'student', 'senior', 'sr'],
   ...['infantil', 'cadete', 'juvenil', 'nino', 'menor', 'estudiante'],
-  ...['military', 'veteran', 'employee', 'staff', 'pga', 'professional', 'profesional', 'tt\\W*oo'],
+  ...['military', 'veteran', 'employee', 'staff', 'pga', 'professional', 'profesional', 'tt ?oo'],
 ]);
 
 const affiliationPattern = createWordPattern([
@@ -16,15 +18,11 @@ const affiliationPattern = createWordPattern([
 
 const visitorPattern = createWordPattern(['visitor', 'visitante?', 'public', 'publico']);
 
-const negatedWordPattern = /\b(non|no|nao)[ -]?[a-z]+/g;
+const negatedWordPattern = /\b(non|no|nao) ?[a-z]+/g;
 
 /** Whether the name marks a rate that an adult visitor cannot book. "Non-resident" does not. */
 export function isRestrictedRate(rateName: string): boolean {
-  const name = rateName
-    .normalize('NFD')
-    .replace(/\p{Diacritic}/gu, '')
-    .toLowerCase()
-    .replace(negatedWordPattern, '');
+  const name = foldName(rateName).replace(negatedWordPattern, '');
   if (personalStatusPattern.test(name)) return true;
   return affiliationPattern.test(name) && !visitorPattern.test(name);
 }

@@ -2,9 +2,9 @@ import { Router } from 'express';
 import type { AvailabilityService } from '../availability/availabilityService.ts';
 import { coursePathSchema, coursesQuerySchema, placesQuerySchema } from '../contract/requests.ts';
 import { findCoursesWithinRadius, getCourse } from '../db/courses.ts';
-import { searchPlaces } from '../db/places.ts';
 import type { Queryable } from '../db/queryable.ts';
 import { listCredits } from '../db/sources.ts';
+import { searchPlaces } from '../placeSearch/searchPlaces.ts';
 import { parseParameters } from './parseParameters.ts';
 
 export function createCatalogueRouter(db: Queryable, availability: AvailabilityService): Router {

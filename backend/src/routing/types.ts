@@ -1,5 +1,5 @@
-import type { Position } from '../contract/requests.ts';
 import type { Route } from '../contract/route.ts';
+import type { Position } from '../geometry.ts';
 
 export interface RoutingClient {
   /** One entry per destination, in order; null where there is no trustworthy road route. */

@@ -1,7 +1,7 @@
 import { request } from 'undici';
 import { z } from 'zod';
-import type { Position } from '../contract/requests.ts';
 import type { Route } from '../contract/route.ts';
+import type { Position } from '../geometry.ts';
 
 /** Too far apart, unconnected regions, no road nearby, no path. Each fails a whole matrix. */
 const unroutableErrorCodes = [154, 170, 171, 442];

@@ -1,9 +1,8 @@
-import { distance as getDistanceKm } from 'geokdbush';
 import type { Logger } from 'pino';
 import { ProblemError } from '../contract/problem.ts';
-import type { Position } from '../contract/requests.ts';
 import type { Route } from '../contract/route.ts';
 import { getErrorMessage } from '../errors.ts';
+import { getDistanceKm, type Position } from '../geometry.ts';
 import { withTimeout } from '../withTimeout.ts';
 import type { RoutingClient } from './types.ts';
 import { ValhallaApi, ValhallaError } from './valhallaApi.ts';
@@ -45,10 +44,8 @@ async function findRoutes(
 ): Promise<(Route | null)[]> {
   const [isOriginLocated, ...isLocated] = await api.locate([origin, ...destinations]);
   const targets = destinations.filter(
-    ({ lat, lng }, index) =>
-      isOriginLocated &&
-      isLocated[index] &&
-      getDistanceKm(origin.lng, origin.lat, lng, lat) <= maxDistanceKm,
+    (destination, index) =>
+      isOriginLocated && isLocated[index] && getDistanceKm(origin, destination) <= maxDistanceKm,
   );
   const routes = await findTargetRoutes(api, origin, targets);
   const routesByTarget = new Map(targets.map((target, index) => [target, routes[index]]));

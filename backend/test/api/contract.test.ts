@@ -1,11 +1,13 @@
 import { Ajv2020 } from 'ajv/dist/2020.js';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 import committedDocument from '../../openapi.json' with { type: 'json' };
-import { insertCourse, insertLiveCourses } from '../support/server/courses.ts';
-import { startFeed } from '../support/server/feed.ts';
-import { getDate, startTestServer, useTestDatabase } from '../support/server/testServer.ts';
-import { startFakeValhalla } from '../support/server/valhalla.ts';
+import { getDate } from '../support/clock.ts';
+import { insertCourse, insertLiveCourses } from '../support/courses.ts';
+import { useTestDatabase } from '../support/database.ts';
+import { startFeed } from '../support/feed.ts';
+import { startTestServer } from '../support/testServer.ts';
+import { startFakeValhalla } from '../support/valhalla.ts';
 
 const database = useTestDatabase();
 const ajv = new Ajv2020({ strict: false });
@@ -65,14 +67,14 @@ function compileReplyValidator(response) {
   };
 }
 
-it('serves the committed openapi.json', async () => {
+test('serves the committed openapi.json', async () => {
   const server = await startTestServer(database);
 
   expect((await server.get('/openapi.json')).body).toEqual(committedDocument);
 });
 
-it.each(Object.entries(committedDocument.paths))(
-  '%s keeps to openapi.json and never answers 5xx, whatever the parameters',
+test.each(Object.entries(committedDocument.paths))(
+  '%s conforms to openapi.json and never answers 5xx, whatever the parameters',
   async (path, { get: { parameters = [], responses } }) => {
     await insertLiveCourses(database.pool, ['live'], await startFeed());
     await insertCourse(database.pool, 'contact');

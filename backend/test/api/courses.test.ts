@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import { distance as getDistanceKm } from 'geokdbush';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { courseSchema } from '../../src/contract/course.ts';
 import { findCoursesWithinRadius } from '../../src/db/courses.ts';
-import { connectCourse, insertCourse } from '../support/server/courses.ts';
-import { startFeed } from '../support/server/feed.ts';
-import { startTestServer, useTestDatabase } from '../support/server/testServer.ts';
+import { addFeedIntegration, insertCourse } from '../support/courses.ts';
+import { useTestDatabase } from '../support/database.ts';
+import { startFeed } from '../support/feed.ts';
+import { startTestServer } from '../support/testServer.ts';
 
 const database = useTestDatabase();
 const kmPerDegree = 111.195;
@@ -21,7 +22,7 @@ async function listCourseIds(extraQuery = '') {
 }
 
 describe('GET /courses', () => {
-  it('lists the courses within the radius, nearest first', async () => {
+  test('lists the courses within the radius, nearest first', async () => {
     await insertCourseAtKm('inside', 9.99);
     await insertCourseAtKm('outside', 10.01);
     await insertCourseAtKm('nearest', 1);
@@ -29,7 +30,7 @@ describe('GET /courses', () => {
     expect(await listCourseIds('&radiusKm=10')).toEqual(['nearest', 'inside']);
   });
 
-  it.each([
+  test.each([
     ['', ['eighteen', 'nine', 'unlisted']],
     ['nine', ['nine']],
     ['eighteen,unknown', ['eighteen', 'unlisted']],
@@ -41,28 +42,28 @@ describe('GET /courses', () => {
     expect(await listCourseIds(`&types=${types}`)).toEqual(expectedIds);
   });
 
-  it.each([
+  test.each([
     ['', ['live']],
     ['&includePrivate=false', ['live']],
     ['&includePrivate=true', ['closed', 'live']],
   ])('lists a private club only if live or requested (%s)', async (query, expectedIds) => {
     await insertCourse(database.pool, 'closed', { access: 'private' });
     await insertCourse(database.pool, 'live', { access: 'private' });
-    await connectCourse(database.pool, 'live', await startFeed());
+    await addFeedIntegration(database.pool, 'live', await startFeed());
 
     expect(await listCourseIds(query)).toEqual(expectedIds);
   });
 
-  it('keeps the nearest 50 and then live courses when over the cap', async () => {
+  test('keeps the nearest 50 and then live courses when over the cap', async () => {
     const feed = await startFeed();
     const ids = Array.from({ length: 130 }, (_, index) => `c${index}`);
     for (const [index, id] of ids.entries()) await insertCourseAtKm(id, index / 10);
-    for (const id of ids.slice(70)) await connectCourse(database.pool, id, feed);
+    for (const id of ids.slice(70)) await addFeedIntegration(database.pool, id, feed);
 
     expect(await listCourseIds()).toEqual([...ids.slice(0, 50), ...ids.slice(70, 120)]);
   });
 
-  it.each([
+  test.each([
     ['the antimeridian', { lat: -17, lng: 180 }],
     ['a pole', { lat: 89.4, lng: 0 }],
     ['the equator', { lat: 0, lng: 0 }],
@@ -88,7 +89,7 @@ describe('GET /courses', () => {
     );
   });
 
-  it('accepts a coordinate that is too small to square', async () => {
+  test('accepts a coordinate that is too small to square', async () => {
     await insertCourse(database.pool, 'c1', { lat: 0, lng: 0 });
     const server = await startTestServer(database);
 
@@ -99,7 +100,7 @@ describe('GET /courses', () => {
 });
 
 describe('GET /courses/{id}', () => {
-  it('returns a course without an integration as contact-only', async () => {
+  test('returns a course without an integration as contact-only', async () => {
     await insertCourse(database.pool, 'c1');
     const server = await startTestServer(database);
 
@@ -111,19 +112,19 @@ describe('GET /courses/{id}', () => {
     });
   });
 
-  it('turns live when an integration is added while the server runs', async () => {
+  test('turns live when an integration is added while the server runs', async () => {
     await insertCourse(database.pool, 'c1');
     const server = await startTestServer(database);
     await server.getTeeTimes('c1');
 
-    await connectCourse(database.pool, 'c1', await startFeed(), { bookingWindowDays: 7 });
+    await addFeedIntegration(database.pool, 'c1', await startFeed(), { bookingWindowDays: 7 });
 
     const { body } = await server.get('/courses/c1');
     expect(body).toMatchObject({ availabilityMode: 'live', bookingWindowDays: 7 });
     expect((await server.getTeeTimes('c1')).body).toHaveLength(1);
   });
 
-  it('answers 404 for an unknown id', async () => {
+  test('answers 404 for an unknown id', async () => {
     const server = await startTestServer(database);
 
     const { body } = await server.get('/courses/missing');

@@ -1,11 +1,14 @@
-import { describe, expect, it } from 'vitest';
-import { serveOnLoopback, waitUntil } from '../support/server/loopback.ts';
-import { startTestServer, today, useTestDatabase } from '../support/server/testServer.ts';
+import { describe, expect, test } from 'vitest';
+import { today } from '../support/clock.ts';
+import { useTestDatabase } from '../support/database.ts';
+import { serveOnLoopback } from '../support/loopback.ts';
+import { startTestServer } from '../support/testServer.ts';
+import { waitUntil } from '../support/waitUntil.ts';
 
 const database = useTestDatabase();
 
 describe('problem documents', () => {
-  it.each([
+  test.each([
     ['lat', '/courses?lng=1'],
     ['lat', '/courses?lat=&lng=1'],
     ['lat', '/courses?lat=91&lng=1'],
@@ -32,7 +35,7 @@ describe('problem documents', () => {
     expect(response.body).toMatchObject({ code: 'invalidParameter', parameter });
   });
 
-  it.each([
+  test.each([
     ['/courses/%E0%A4%A', 400, 'malformedRequest'],
     ['/missing', 404, 'endpointNotFound'],
     ['/route?from=1,1&to=2,2', 503, 'routingDisabled'],
@@ -47,7 +50,7 @@ describe('problem documents', () => {
 describe('rate limit', () => {
   const environment = { RATE_LIMIT_PER_MINUTE: '1' };
 
-  it('refuses excess requests with Retry-After', async () => {
+  test('refuses excess requests with Retry-After', async () => {
     const server = await startTestServer(database, { environment });
     await server.get('/credits');
 
@@ -57,14 +60,14 @@ describe('rate limit', () => {
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
   });
 
-  it.each(['/health', '/ready'])('exempts %s', async (path) => {
+  test.each(['/health', '/ready'])('exempts %s', async (path) => {
     const server = await startTestServer(database, { environment });
     await server.get(path);
 
     expect((await server.get(path)).body).toEqual({ status: 'ok' });
   });
 
-  it.each([
+  test.each([
     ['0', 429],
     ['1', 200],
   ])('with TRUST_PROXY=%s answers a second forwarded client with %i', async (hopCount, status) => {
@@ -78,7 +81,7 @@ describe('rate limit', () => {
     expect(response.status).toBe(status);
   });
 
-  it('by default allows two golfers behind one address to search and plan a week', async () => {
+  test('by default allows two golfers behind one address to search and plan a week', async () => {
     const server = await startTestServer(database);
     // The worst case for a date: one batch, then a request and a batch re-read for 100 courses.
     const requestsPerDate = 1 + 2 * 100;
@@ -91,7 +94,7 @@ describe('rate limit', () => {
 });
 
 describe('headers', () => {
-  it.each([
+  test.each([
     ['', undefined],
     ['https://other.example', undefined],
     ['https://other.example, https://app.example', 'https://app.example'],
@@ -104,21 +107,21 @@ describe('headers', () => {
     expect(response.headers['access-control-allow-origin']).toBe(expectedOrigin);
   });
 
-  it('compresses replies and keeps them out of HTTP caches', async () => {
+  test.each([
+    ['content-encoding', 'gzip'],
+    ['cache-control', 'no-store'],
+    ['x-content-type-options', 'nosniff'],
+  ])('a reply has %s: %s', async (name, expectedValue) => {
     const server = await startTestServer(database);
 
     const response = await server.get('/openapi.json', { 'Accept-Encoding': 'gzip' });
 
-    expect(response.headers).toMatchObject({
-      'content-encoding': 'gzip',
-      'cache-control': 'no-store',
-      'x-content-type-options': 'nosniff',
-    });
+    expect(response.headers[name]).toBe(expectedValue);
   });
 });
 
 describe('logs', () => {
-  it.each([
+  test.each([
     ['/courses?lat=36.987&lng=-4.789', '"route":"/courses"'],
     ['/courses?lat=36.987&lng=-400.789', '"code":"invalidParameter"'],
     ['/36.987,-4.789', '"code":"endpointNotFound"'],

@@ -1,9 +1,11 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { listIntegrationStatuses } from '../../src/db/integrations.ts';
-import { connectCourse, insertCourse, insertLiveCourses } from '../support/server/courses.ts';
-import { replyWithPrice, replyWithStatus, startFeed } from '../support/server/feed.ts';
-import { waitUntil } from '../support/server/loopback.ts';
-import { getDate, startTestServer, today, useTestDatabase } from '../support/server/testServer.ts';
+import { getDate, today } from '../support/clock.ts';
+import { addFeedIntegration, insertCourse, insertLiveCourses } from '../support/courses.ts';
+import { useTestDatabase } from '../support/database.ts';
+import { replyWithPrice, replyWithStatus, startFeed } from '../support/feed.ts';
+import { startTestServer } from '../support/testServer.ts';
+import { waitUntil } from '../support/waitUntil.ts';
 
 const database = useTestDatabase();
 let feed;
@@ -14,7 +16,7 @@ beforeEach(async () => {
 });
 
 describe('GET /courses/{id}/teetimes', () => {
-  it("returns the provider's tee times with their fetch time", async () => {
+  test("returns the provider's tee times with their fetch time", async () => {
     const server = await startTestServer(database);
 
     const { body } = await server.getTeeTimes('c1');
@@ -24,7 +26,7 @@ describe('GET /courses/{id}/teetimes', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     { dayOffset: 0, cacheSeconds: 120 },
     { dayOffset: 1, cacheSeconds: 120 },
     { dayOffset: 2, cacheSeconds: 300 },
@@ -42,7 +44,7 @@ describe('GET /courses/{id}/teetimes', () => {
     expect(callCounts).toEqual([1, 1, 2]);
   });
 
-  it.each([
+  test.each([
     { ageSeconds: 20, maxAgeSeconds: 15, expectedPrice: 60 },
     { ageSeconds: 20, maxAgeSeconds: 30, expectedPrice: 50 },
     { ageSeconds: 200, maxAgeSeconds: 9000, expectedPrice: 60 },
@@ -57,7 +59,7 @@ describe('GET /courses/{id}/teetimes', () => {
     expect(body).toMatchObject([{ pricePerPlayer: row.expectedPrice }]);
   });
 
-  it('replaces cached times with an empty reply', async () => {
+  test('replaces cached times with an empty reply', async () => {
     const server = await startTestServer(database);
     await server.getTeeTimes('c1');
     feed.reply = (response) => response.end('[]');
@@ -68,7 +70,7 @@ describe('GET /courses/{id}/teetimes', () => {
     expect((await server.getBatch(['c1'])).body).toMatchObject([{ teeTimes: [] }]);
   });
 
-  it('reports a failed refetch and leaves fetchedAt unchanged', async () => {
+  test('reports a failed refetch and leaves fetchedAt unchanged', async () => {
     const server = await startTestServer(database);
     const { body: teeTimes } = await server.getTeeTimes('c1');
     feed.reply = replyWithStatus(500);
@@ -82,7 +84,7 @@ describe('GET /courses/{id}/teetimes', () => {
     ]);
   });
 
-  it('caches a failure for five seconds', async () => {
+  test('caches a failure for five seconds', async () => {
     const server = await startTestServer(database);
     feed.reply = replyWithStatus(500);
     await server.getTeeTimes('c1');
@@ -95,7 +97,7 @@ describe('GET /courses/{id}/teetimes', () => {
     expect([earlyResponse.status, laterResponse.status]).toEqual([502, 200]);
   });
 
-  it("records each integration's last success or error", async () => {
+  test("records each integration's last success or error", async () => {
     const server = await startTestServer(database);
     await server.getTeeTimes('c1');
     feed.reply = replyWithStatus(403);
@@ -107,7 +109,7 @@ describe('GET /courses/{id}/teetimes', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [-2, 400],
     [-1, 200],
     [15, 200],
@@ -118,15 +120,15 @@ describe('GET /courses/{id}/teetimes', () => {
     expect((await server.getTeeTimes('c1', getDate(dayOffset))).status).toBe(expectedStatus);
   });
 
-  it("counts the date range from the course's own today", async () => {
+  test("counts the date range from the course's own today", async () => {
     await insertCourse(database.pool, 'east', { timezone: 'Pacific/Kiritimati' });
-    await connectCourse(database.pool, 'east', feed);
+    await addFeedIntegration(database.pool, 'east', feed);
     const server = await startTestServer(database);
 
     expect((await server.getTeeTimes('east', getDate(16))).status).toBe(200);
   });
 
-  it.each([
+  test.each([
     ['contact', 'courseNotLive'],
     ['missing', 'courseNotFound'],
   ])('answers the course "%s" with %s', async (courseId, code) => {
@@ -138,7 +140,7 @@ describe('GET /courses/{id}/teetimes', () => {
 });
 
 describe('GET /teetimes', () => {
-  it('returns the fresh courses without waiting for the others', async () => {
+  test('returns the fresh courses without waiting for the others', async () => {
     const server = await startTestServer(database);
     await server.getTeeTimes('c1');
     feed.hold();
@@ -149,7 +151,7 @@ describe('GET /teetimes', () => {
     expect(body).toMatchObject([{ courseId: 'c1', teeTimes: [{ pricePerPlayer: 50 }] }]);
   });
 
-  it('starts the refreshes together, once each', async () => {
+  test('starts the refreshes together, once each', async () => {
     const server = await startTestServer(database);
     feed.hold();
 
@@ -161,7 +163,7 @@ describe('GET /teetimes', () => {
     expect(feed.calls).toHaveLength(2);
   });
 
-  it('leaves out expired tee times', async () => {
+  test('leaves out expired tee times', async () => {
     const server = await startTestServer(database);
     await server.getTeeTimes('c1');
     server.clock.advanceSeconds(120);
@@ -169,7 +171,7 @@ describe('GET /teetimes', () => {
     expect((await server.getBatch(['c1'])).body).toEqual([]);
   });
 
-  it('refuses a date that is out of range in every time zone', async () => {
+  test('refuses a date that is out of range in every time zone', async () => {
     const server = await startTestServer(database);
 
     const { body } = await server.getBatch(['c1'], getDate(17));
@@ -179,7 +181,7 @@ describe('GET /teetimes', () => {
 });
 
 describe('pruning', () => {
-  it('deletes only the expired entries', async () => {
+  test('deletes only the expired entries', async () => {
     const server = await startTestServer(database, { settings: { pruneIntervalMs: 50 } });
     await server.getTeeTimes('c1');
     await server.getTeeTimes('c2', getDate(5));

@@ -1,9 +1,10 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { deleteIntegration } from '../../src/db/integrations.ts';
-import { connectCourse, insertLiveCourses } from '../support/server/courses.ts';
-import { replyWithPrice, replyWithStatus, startFeed } from '../support/server/feed.ts';
-import { waitUntil } from '../support/server/loopback.ts';
-import { startTestServer, useTestDatabase } from '../support/server/testServer.ts';
+import { addFeedIntegration, insertLiveCourses } from '../support/courses.ts';
+import { useTestDatabase } from '../support/database.ts';
+import { replyWithPrice, replyWithStatus, startFeed } from '../support/feed.ts';
+import { startTestServer } from '../support/testServer.ts';
+import { waitUntil } from '../support/waitUntil.ts';
 
 const database = useTestDatabase();
 let feed;
@@ -24,7 +25,7 @@ async function startFeedWithPrice(price) {
 }
 
 describe('during a fetch', () => {
-  it('renews the lease', async () => {
+  test('renews the lease', async () => {
     const server = await startTestServer(database);
     await server.getBatch(['c1']);
     await feed.waitForCalls(1);
@@ -34,7 +35,7 @@ describe('during a fetch', () => {
     feed.release();
   });
 
-  it('holds no database connection', async () => {
+  test('holds no database connection', async () => {
     const server = await startTestServer(database, { environment: { DATABASE_POOL_SIZE: '1' } });
     await server.getBatch(['c1']);
     await feed.waitForCalls(1);
@@ -45,7 +46,7 @@ describe('during a fetch', () => {
     expect(status).toBe(200);
   });
 
-  it("shares one replica's failure with another", async () => {
+  test("shares one replica's failure with another", async () => {
     const replicas = [await startTestServer(database), await startTestServer(database)];
     const responses = Promise.all(replicas.map((replica) => replica.getTeeTimes('c1')));
     await feed.waitForCalls(1);
@@ -58,30 +59,30 @@ describe('during a fetch', () => {
 });
 
 describe('a changed integration', () => {
-  it('discards the result of a fetch in progress under the old config', async () => {
+  test('discards the result of a fetch in progress under the old config', async () => {
     const server = await startTestServer(database);
     const response = server.getTeeTimes('c1');
     await feed.waitForCalls(1);
 
-    await connectCourse(database.pool, 'c1', await startFeedWithPrice(80));
+    await addFeedIntegration(database.pool, 'c1', await startFeedWithPrice(80));
     feed.release();
 
     expect((await response).body).toMatchObject([{ pricePerPlayer: 80 }]);
   });
 
-  it('does not run a queued fetch under the old config', async () => {
+  test('does not run a queued fetch under the old config', async () => {
     const server = await startTestServer(database, { limits: { concurrency: 1 } });
     await server.getBatch(['c1', 'c2']);
     await feed.waitForCalls(1);
 
-    await connectCourse(database.pool, 'c2', await startFeedWithPrice(80));
+    await addFeedIntegration(database.pool, 'c2', await startFeedWithPrice(80));
     feed.release();
 
     expect((await server.getTeeTimes('c2')).body).toMatchObject([{ pricePerPlayer: 80 }]);
     expect(feed.getCalledCourseIds()).toEqual(['c1']);
   });
 
-  it('ends a waiting request with 404 when it is removed', async () => {
+  test('ends a waiting request with 404 when it is removed', async () => {
     const server = await startTestServer(database);
     const response = server.getTeeTimes('c1');
     await feed.waitForCalls(1);

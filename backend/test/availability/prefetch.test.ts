@@ -1,9 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { insertLiveCourses } from '../support/server/courses.ts';
-import { startFeed } from '../support/server/feed.ts';
-import { waitUntil } from '../support/server/loopback.ts';
-import { getDate, startTestServer, today, useTestDatabase } from '../support/server/testServer.ts';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { getDate, today } from '../support/clock.ts';
+import { insertLiveCourses } from '../support/courses.ts';
+import { useTestDatabase } from '../support/database.ts';
+import { startFeed } from '../support/feed.ts';
+import { startTestServer } from '../support/testServer.ts';
+import { waitUntil } from '../support/waitUntil.ts';
 
 const database = useTestDatabase();
 const coursesPath = '/courses?lat=36.72&lng=-4.42';
@@ -15,7 +17,7 @@ beforeEach(async () => {
 });
 
 describe('GET /courses with prefetchDate', () => {
-  it('answers without waiting for the refreshes that it starts', async () => {
+  test('answers without waiting for the refreshes that it starts', async () => {
     const server = await startTestServer(database);
     feed.hold();
 
@@ -26,7 +28,7 @@ describe('GET /courses with prefetchDate', () => {
     expect(body).toHaveLength(2);
   });
 
-  it('does not refetch a fresh course', async () => {
+  test('does not refetch a fresh course', async () => {
     const server = await startTestServer(database);
     await server.getTeeTimes('c1');
 
@@ -36,7 +38,7 @@ describe('GET /courses with prefetchDate', () => {
     expect(feed.getCalledCourseIds()).toEqual(['c1', 'c2']);
   });
 
-  it('still lists the courses when the date is out of range', async () => {
+  test('still lists the courses when the date is out of range', async () => {
     const server = await startTestServer(database);
 
     const { body } = await server.get(`${coursesPath}&prefetchDate=${getDate(30)}`);
@@ -46,7 +48,7 @@ describe('GET /courses with prefetchDate', () => {
 });
 
 describe('GET /teetimes', () => {
-  it('includes a course whose provider has answered but whose reply is not stored yet', async () => {
+  test('includes a course whose provider has answered but whose reply is not stored yet', async () => {
     const conversionMs = 300;
     const fetchTeeTimes = vi.fn(({ onLastReply }) => {
       onLastReply();

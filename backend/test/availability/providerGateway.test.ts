@@ -1,12 +1,12 @@
-import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { ProviderGateway } from '../../src/availability/providerGateway.ts';
 import { defaultAvailabilitySettings } from '../../src/availability/settings.ts';
 import { ProviderError } from '../../src/providers/providerError.ts';
 
 const { fetchTimeoutMs, circuitOpenMs } = defaultAvailabilitySettings;
-const hang = () => new Promise(() => {});
-const succeed = async () => 'ok';
-const failWith = (kind, retryAfterMs) => () =>
+const returnPendingPromise = () => new Promise(() => {});
+const resolveOk = async () => 'ok';
+const rejectWith = (kind, retryAfterMs) => () =>
   Promise.reject(new ProviderError(kind, 'Failed.', retryAfterMs));
 
 function createGateway(limits = {}, settings = {}) {
@@ -22,33 +22,33 @@ function runCall(gateway, call, courseId = 'c1') {
 }
 
 async function failCourses(gateway, kind, courseIds = ['a', 'b', 'c', 'd', 'e']) {
-  for (const courseId of courseIds) await runCall(gateway, failWith(kind), courseId);
+  for (const courseId of courseIds) await runCall(gateway, rejectWith(kind), courseId);
 }
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 describe('queue', () => {
-  it.each([
+  test.each([
     [1, 8],
     [3, 2],
     [20, 1],
   ])('with %i replicas runs %i of 8 permitted tasks at once', (replicaCount, expectedCount) => {
     const gateway = createGateway({ concurrency: 8 }, { replicaCount });
-    const task = vi.fn(hang);
+    const task = vi.fn(returnPendingPromise);
 
     for (let index = 0; index < 10; index++) gateway.enqueueAwaited(task);
 
     expect(task).toHaveBeenCalledTimes(expectedCount);
   });
 
-  it('starts the next task when an unfinished one releases its slot', async () => {
+  test('starts the next task when an unfinished one releases its slot', async () => {
     const gateway = createGateway();
-    const nextTask = vi.fn(hang);
+    const nextTask = vi.fn(returnPendingPromise);
 
     gateway.enqueueAwaited((releaseSlot) => {
       releaseSlot();
-      return hang();
+      return returnPendingPromise();
     });
     gateway.enqueueAwaited(nextTask);
     gateway.enqueueAwaited(nextTask);
@@ -57,7 +57,7 @@ describe('queue', () => {
     expect(nextTask).toHaveBeenCalledOnce();
   });
 
-  it('runs awaited and promoted tasks before prefetches', async () => {
+  test('runs awaited and promoted tasks before prefetches', async () => {
     const gateway = createGateway();
     const order = [];
     const results = ['running', 'prefetch', 'promoted'].map((id) =>
@@ -72,32 +72,32 @@ describe('queue', () => {
     expect(order).toEqual(['running', 'awaited', 'promoted', 'prefetch']);
   });
 
-  it('drops a prefetch but accepts an awaited task when full of prefetches', async () => {
+  test('drops a prefetch but accepts an awaited task when full of prefetches', async () => {
     const gateway = createGateway({}, { maxQueueSize: 1 });
 
     const results = await Promise.all([
-      ...['running', 'queued', 'dropped'].map((id) => gateway.enqueuePrefetch(id, succeed)),
-      gateway.enqueueAwaited(succeed),
+      ...['running', 'queued', 'dropped'].map((id) => gateway.enqueuePrefetch(id, resolveOk)),
+      gateway.enqueueAwaited(resolveOk),
     ]);
 
     expect(results).toEqual(['ok', 'ok', undefined, 'ok']);
   });
 
-  it('refuses an awaited task when full of awaited tasks', async () => {
+  test('refuses an awaited task when full of awaited tasks', async () => {
     const gateway = createGateway({}, { maxQueueSize: 1 });
-    gateway.enqueueAwaited(hang);
-    gateway.enqueueAwaited(hang);
+    gateway.enqueueAwaited(returnPendingPromise);
+    gateway.enqueueAwaited(returnPendingPromise);
 
-    await expect(gateway.enqueueAwaited(succeed)).rejects.toThrow('queue is full');
+    await expect(gateway.enqueueAwaited(resolveOk)).rejects.toThrow('queue is full');
   });
 });
 
 describe('rate limit', () => {
-  it('delays a call until the minute has room', async () => {
+  test('delays a call until the per-minute limit allows it', async () => {
     const gateway = createGateway({ callsPerMinute: 1 });
-    await runCall(gateway, succeed);
+    await runCall(gateway, resolveOk);
     await vi.advanceTimersByTimeAsync(58_000);
-    const call = vi.fn(succeed);
+    const call = vi.fn(resolveOk);
 
     const result = runCall(gateway, call);
     await vi.advanceTimersByTimeAsync(1999);
@@ -107,31 +107,31 @@ describe('rate limit', () => {
     expect(await result).toBe('ok');
   });
 
-  it('reports a fetch that it delayed too long as rate limited', async () => {
+  test('reports a fetch that it delayed too long as rate limited', async () => {
     const gateway = createGateway({ callsPerMinute: 1 });
-    await runCall(gateway, succeed);
+    await runCall(gateway, resolveOk);
 
-    const result = runCall(gateway, succeed);
+    const result = runCall(gateway, resolveOk);
     await vi.advanceTimersByTimeAsync(fetchTimeoutMs);
 
     expect(await result).toBe('rateLimited');
   });
 
-  it('drops prefetches while calls are delayed', async () => {
+  test('drops prefetches while calls are delayed', async () => {
     const gateway = createGateway({ callsPerMinute: 1 });
-    await runCall(gateway, succeed);
-    runCall(gateway, succeed);
+    await runCall(gateway, resolveOk);
+    runCall(gateway, resolveOk);
 
-    expect(await gateway.enqueuePrefetch('c2', succeed)).toBeUndefined();
+    expect(await gateway.enqueuePrefetch('c2', resolveOk)).toBeUndefined();
   });
 
-  it.each([
+  test.each([
     [30_000, 30_000],
     [undefined, 60_000],
   ])('after Retry-After of %s ms makes no call for %i ms', async (retryAfterMs, pauseMs) => {
     const gateway = createGateway();
-    await runCall(gateway, failWith('rateLimited', retryAfterMs));
-    const call = vi.fn(succeed);
+    await runCall(gateway, rejectWith('rateLimited', retryAfterMs));
+    const call = vi.fn(resolveOk);
 
     expect(await runCall(gateway, call)).toBe('rateLimited');
     await vi.advanceTimersByTimeAsync(pauseMs - 1);
@@ -144,9 +144,9 @@ describe('rate limit', () => {
 });
 
 describe('timeout', () => {
-  it('ends a fetch that ignores its signal', async () => {
+  test('ends a fetch that ignores its signal', async () => {
     const result = createGateway()
-      .runFetch('c1', hang)
+      .runFetch('c1', returnPendingPromise)
       .catch((error) => error.kind);
 
     await vi.advanceTimersByTimeAsync(fetchTimeoutMs);
@@ -156,7 +156,7 @@ describe('timeout', () => {
 });
 
 describe('circuit breaker', () => {
-  it.each([
+  test.each([
     ['unavailable', 'unavailable'],
     ['timeout', 'unavailable'],
     ['rejected', 'ok'],
@@ -167,34 +167,34 @@ describe('circuit breaker', () => {
 
     await failCourses(gateway, kind);
 
-    expect(await runCall(gateway, succeed)).toBe(expectedResult);
+    expect(await runCall(gateway, resolveOk)).toBe(expectedResult);
   });
 
-  it('stays closed however often one course fails', async () => {
+  test('stays closed however often one course fails', async () => {
     const gateway = createGateway();
 
     await failCourses(gateway, 'unavailable', Array(20).fill('misconfigured'));
 
-    expect(await runCall(gateway, succeed)).toBe('ok');
+    expect(await runCall(gateway, resolveOk)).toBe('ok');
   });
 
-  it('stays closed when a success separates the failures', async () => {
+  test('stays closed when a success separates the failures', async () => {
     const gateway = createGateway();
 
     await failCourses(gateway, 'unavailable', ['a', 'b', 'c']);
-    await runCall(gateway, succeed);
+    await runCall(gateway, resolveOk);
     await failCourses(gateway, 'unavailable', ['d', 'e', 'f']);
 
-    expect(await runCall(gateway, succeed)).toBe('ok');
+    expect(await runCall(gateway, resolveOk)).toBe('ok');
   });
 
-  it('closes when the provider recovers', async () => {
+  test('closes when the provider recovers', async () => {
     const gateway = createGateway();
     await failCourses(gateway, 'unavailable');
 
     await vi.advanceTimersByTimeAsync(circuitOpenMs);
 
-    expect([await runCall(gateway, succeed), await runCall(gateway, succeed)]).toEqual([
+    expect([await runCall(gateway, resolveOk), await runCall(gateway, resolveOk)]).toEqual([
       'ok',
       'ok',
     ]);

@@ -1,14 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { pino } from 'pino';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { ProviderDirectory } from '../../src/availability/providerDirectory.ts';
 import { Refresher } from '../../src/availability/refresher.ts';
 import { defaultAvailabilitySettings } from '../../src/availability/settings.ts';
 import { findIntegrations } from '../../src/db/integrations.ts';
 import { feedAdapter } from '../../src/providers/adapters/feed.ts';
-import { insertLiveCourses } from '../support/server/courses.ts';
-import { startFeed } from '../support/server/feed.ts';
-import { createTestClock, today, useTestDatabase } from '../support/server/testServer.ts';
+import { createTestClock, today } from '../support/clock.ts';
+import { insertLiveCourses } from '../support/courses.ts';
+import { useTestDatabase } from '../support/database.ts';
+import { startFeed } from '../support/feed.ts';
 
 const database = useTestDatabase();
 const courseIds = ['c1', 'c2', 'c3'];
@@ -43,7 +44,7 @@ async function startPrefetches(settingOverrides = {}) {
   return { refresher, targets };
 }
 
-it('promotes a queued prefetch that a request waits for', async () => {
+test('promotes a queued prefetch that a request waits for', async () => {
   const { refresher, targets } = await startPrefetches();
 
   const result = refresher.refresh(targets[2]);
@@ -55,7 +56,7 @@ it('promotes a queued prefetch that a request waits for', async () => {
   expect(JSON.parse(await result)).toMatchObject([{ courseId: 'c3' }]);
 });
 
-it('skips a queued refresh that nobody has requested within the request timeout', async () => {
+test('skips a queued refresh that nobody has requested within the request timeout', async () => {
   const { refresher, targets } = await startPrefetches({ requestTimeoutMs: 20 });
   const result = refresher.refresh(targets[1]);
 
@@ -67,7 +68,7 @@ it('skips a queued refresh that nobody has requested within the request timeout'
   expect(feed.getCalledCourseIds()).toEqual(['c1']);
 });
 
-it('on close stores the running refresh and drops the queued ones', async () => {
+test('on close stores the running refresh and drops the queued ones', async () => {
   const { refresher } = await startPrefetches();
 
   const closing = refresher.close();

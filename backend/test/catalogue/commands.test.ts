@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { listCredits } from '../../src/db/sources.ts';
-import { runEntry } from '../support/server/serverProcess.ts';
-import { createDirectory, useCatalogue } from './support.ts';
+import { createDirectory } from '../support/createDirectory.ts';
+import { runEntry } from '../support/serverProcess.ts';
+import { useCatalogue } from './useCatalogue.ts';
 
 const catalogue = useCatalogue();
 

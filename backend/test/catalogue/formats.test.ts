@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { parseCourseFile } from '../../src/importers/courses/formats/parseCourseFile.ts';
-import { buildOpenGolfApiCsv, buildOverpassJson } from './support.ts';
+import { openStreetMapCredit } from '../../src/importers/credits.ts';
+import { buildOpenGolfApiCsv, buildOverpassJson } from './courseFiles.ts';
 
 function parseRows(text) {
   return parseCourseFile(text).rows;
@@ -47,11 +48,13 @@ describe('GeoJSON', () => {
     },
   );
 
-  test('OpenStreetMap is credited only for features that come from it', () => {
-    const point = { type: 'Point', coordinates: [1, 2] };
+  test.each([
+    [{ '@id': 'way/1' }, openStreetMapCredit],
+    [{ name: 'Elm Golf' }, null],
+  ])('the properties %j give the credit %j', (properties, expectedCredit) => {
+    const text = buildGeoJson({ type: 'Point', coordinates: [1, 2] }, properties);
 
-    expect(parseCourseFile(buildGeoJson(point, { '@id': 'way/1' })).credit.license).toBe('ODbL');
-    expect(parseCourseFile(buildGeoJson(point)).credit).toBeNull();
+    expect(parseCourseFile(text).credit).toEqual(expectedCredit);
   });
 
   test('any feature gives one row and no exception', () => {

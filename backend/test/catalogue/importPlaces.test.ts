@@ -1,17 +1,17 @@
 import { appendFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { searchPlaces } from '../../src/db/places.ts';
+import { createMigratedDatabase } from '../../dev/temporaryDatabase.ts';
 import { listCredits } from '../../src/db/sources.ts';
 import { readGazetteer } from '../../src/importers/places/geonames.ts';
 import { importPlaces } from '../../src/importers/places/importPlaces.ts';
 import { removeDivisionWords } from '../../src/importers/places/names.ts';
-import { createTestDatabase } from '../support/database.ts';
+import { searchPlaces } from '../../src/placeSearch/searchPlaces.ts';
+import { createDirectory } from '../support/createDirectory.ts';
 import { fixtureTowns, writeGazetteer } from './gazetteer.ts';
-import { createDirectory } from './support.ts';
 
 async function createPool() {
-  const database = await createTestDatabase();
+  const database = await createMigratedDatabase();
   onTestFinished(database.drop);
   return database.pool;
 }

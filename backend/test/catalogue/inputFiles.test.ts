@@ -5,8 +5,8 @@ import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { parseCsvTable } from '../../src/importers/csv.ts';
 import { readInputText } from '../../src/importers/inputFile.ts';
-import { serveOnLoopback } from '../support/server/loopback.ts';
-import { createDirectory } from './support.ts';
+import { createDirectory } from '../support/createDirectory.ts';
+import { serveOnLoopback } from '../support/loopback.ts';
 
 const bytesPerMegabyte = 1024 * 1024;
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { findCoursesWithinRadius } from '../../src/db/courses.ts';
-import { buildOpenGolfApiCsv, buildOverpassJson, useCatalogue } from './support.ts';
+import { buildOpenGolfApiCsv, buildOverpassJson } from './courseFiles.ts';
+import { useCatalogue } from './useCatalogue.ts';
 
 const catalogue = useCatalogue();
 
@@ -13,7 +14,7 @@ async function importCourse(text) {
 }
 
 describe('derived fields', () => {
-  test('a bare position gets its town, province, country, time zone and a walk-in method', async () => {
+  test('a row with only a name and a position gets its town, province, country, time zone and a walk-in method', async () => {
     expect(await importCourse('name,lat,lng\nOlmo Golf,36.7,-4.5')).toMatchObject({
       municipality: 'Málaga',
       province: 'Málaga',
@@ -25,7 +26,7 @@ describe('derived fields', () => {
     });
   });
 
-  test('a nearer town across the border is passed over', async () => {
+  test('a nearer town across the border is not used', async () => {
     expect(await importCourse('name,lat,lng\nOlmo Golf,37.19,-7.39')).toMatchObject({
       municipality: 'Ayamonte',
       countryCode: 'ES',
@@ -44,7 +45,7 @@ describe('derived fields', () => {
     expect(await importCourse(text)).toMatchObject({ province });
   });
 
-  test("OpenGolfAPI's holes give way to its par", async () => {
+  test("OpenGolfAPI's par overrides its holes", async () => {
     const text = buildOpenGolfApiCsv([{ name: 'Elm Golf', holes: 9, par: 72 }]);
 
     expect(await importCourse(text)).toMatchObject({ holes: 18, par: 72, type: 'eighteen' });
@@ -137,7 +138,7 @@ describe('one source', () => {
     });
   });
 
-  test('repeats pool their fields', async () => {
+  test('the fields of duplicate rows are merged', async () => {
     const text = buildOverpassJson([
       { name: 'Olmo Golf', phone: '952000111' },
       { name: 'Olmo Golf', website: 'olmo.example', 'golf:par': '72' },
@@ -161,7 +162,7 @@ describe('one source', () => {
     expect(await importCourse(text)).toMatchObject({ name: 'Elm Club', holes, type: 'eighteen' });
   });
 
-  test('the full courses of one resort stay apart at one position', async () => {
+  test('the full courses of one resort are not merged at one position', async () => {
     const names = [
       'North At Elm Resort',
       'South At Elm Resort',
@@ -185,7 +186,7 @@ describe('one source', () => {
     ]);
   });
 
-  test("a namesake that was geocoded onto another club does not change that club's access", async () => {
+  test("a similarly named row that was geocoded onto another club does not change that club's access", async () => {
     const text = buildOpenGolfApiCsv([
       { name: 'Elm River Country Club', type: 'Private' },
       { name: 'River Club', type: 'Public', par: 72 },

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { placeSchema } from '../../src/contract/place.ts';
-import { searchPlaces } from '../../src/db/places.ts';
-import { buildOverpassJson, useCatalogue } from './support.ts';
+import { searchPlaces } from '../../src/placeSearch/searchPlaces.ts';
+import { buildOverpassJson } from './courseFiles.ts';
+import { useCatalogue } from './useCatalogue.ts';
 
 const catalogue = useCatalogue();
 
-function search(query, near) {
+function findSuggestions(query, near) {
   return searchPlaces(catalogue.pool, { query, near });
 }
 
@@ -31,27 +32,27 @@ describe('matching', () => {
     ['29999', 'Málaga'],
     ['el palmar', 'El Palmar'],
   ])('"%s" finds %s first', async (query, expectedName) => {
-    expect((await search(query))[0].name).toBe(expectedName);
+    expect((await findSuggestions(query))[0].name).toBe(expectedName);
   });
 
   test.each(['marbela', 'marbellla', 'mrabella', 'narbella', 'marbela spain'])(
     'the typo "%s" finds Marbella',
     async (query) => {
-      expect((await search(query))[0].name).toBe('Marbella');
+      expect((await findSuggestions(query))[0].name).toBe('Marbella');
     },
   );
 
   test.each(['%%', '__', "''", 'm', '', 'ghostville', 'agp'])(
     '"%s" finds nothing',
     async (query) => {
-      expect(await search(query)).toEqual([]);
+      expect(await findSuggestions(query)).toEqual([]);
     },
   );
 
   test('a typo is not considered while something matches', async () => {
     await catalogue.importText(buildOverpassJson([{ name: 'Marbela Golf' }]));
 
-    expect((await search('marbela')).map((place) => place.name)).toEqual(['Marbela Golf']);
+    expect((await findSuggestions('marbela')).map((place) => place.name)).toEqual(['Marbela Golf']);
   });
 
   test('any text gives a valid list', async () => {
@@ -61,7 +62,7 @@ describe('matching', () => {
     );
     await fc.assert(
       fc.asyncProperty(fc.array(fragment), async (fragments) => {
-        const places = await search(fragments.join(''), { lat: 90, lng: -180 });
+        const places = await findSuggestions(fragments.join(''), { lat: 90, lng: -180 });
         expect(placeSchema.array().max(10).safeParse(places).success).toBe(true);
       }),
     );
@@ -69,12 +70,14 @@ describe('matching', () => {
 });
 
 describe('ranking', () => {
-  test('the more populous namesake comes first', async () => {
-    expect((await search('cordoba'))[0].countryCode).toBe('AR');
+  test('of two places with one name, the more populous comes first', async () => {
+    expect((await findSuggestions('cordoba'))[0].countryCode).toBe('AR');
   });
 
-  test('a nearby namesake comes before a more populous one', async () => {
-    expect((await search('cordoba', { lat: 36.72, lng: -4.42 }))[0].countryCode).toBe('ES');
+  test('a nearby place comes before a more populous one', async () => {
+    expect((await findSuggestions('cordoba', { lat: 36.72, lng: -4.42 }))[0].countryCode).toBe(
+      'ES',
+    );
   });
 
   test.each([
@@ -84,7 +87,7 @@ describe('ranking', () => {
     ['scottsdale, az', 'US'],
     ['scottsdale usa', 'US'],
   ])('"%s" finds only places in %s', async (query, countryCode) => {
-    const places = await search(query);
+    const places = await findSuggestions(query);
 
     expect(new Set(places.map((place) => place.countryCode))).toEqual(new Set([countryCode]));
   });
@@ -92,7 +95,7 @@ describe('ranking', () => {
 
 describe('suggestions', () => {
   test('a city comes before its province, and neither repeats as a postal locality', async () => {
-    expect(await search('malaga')).toMatchObject([
+    expect(await findSuggestions('malaga')).toMatchObject([
       {
         name: 'Málaga',
         kind: 'city',
@@ -105,13 +108,13 @@ describe('suggestions', () => {
   });
 
   test('a province is at its seat, not at its largest town', async () => {
-    const province = (await search('cadiz')).find((place) => place.kind === 'province');
+    const province = (await findSuggestions('cadiz')).find((place) => place.kind === 'province');
 
     expect(province).toMatchObject({ name: 'Cádiz', lat: 36.53, lng: -6.29 });
   });
 
-  test('namesakes in one region are told apart by their county', async () => {
-    expect((await search('oakwood')).map((place) => place.region)).toEqual([
+  test('places with one name and region are distinguished by their county', async () => {
+    expect((await findSuggestions('oakwood')).map((place) => place.region)).toEqual([
       'Montgomery County, Ohio',
       'Cuyahoga County, Ohio',
     ]);
@@ -121,7 +124,7 @@ describe('suggestions', () => {
     await catalogue.importText(buildOverpassJson([{ name: "Club de Golf King's Peñón" }]));
     const [course] = await catalogue.listCourses();
 
-    expect(await search('penon kings golf')).toMatchObject([
+    expect(await findSuggestions('penon kings golf')).toMatchObject([
       { id: course.id, kind: 'course', region: 'Málaga', country: 'Spain' },
     ]);
   });
@@ -130,7 +133,7 @@ describe('suggestions', () => {
     const courses = Array.from({ length: 20 }, (_, index) => ({ name: `Málaga Golf ${index}` }));
     await catalogue.importText(buildOverpassJson(courses));
 
-    const kinds = (await search('malaga')).map((place) => place.kind);
+    const kinds = (await findSuggestions('malaga')).map((place) => place.kind);
 
     expect(kinds).toEqual(['city', 'province', ...Array(8).fill('course')]);
   });

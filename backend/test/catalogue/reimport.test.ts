@@ -1,11 +1,12 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { insertFinishedCourses } from '../../src/db/courseWrites.ts';
-import { searchPlaces } from '../../src/db/places.ts';
+import { insertSeededCourses } from '../../dev/seed/insertSeededCourses.ts';
 import { listCredits } from '../../src/db/sources.ts';
 import { removeSource } from '../../src/importers/courses/removeSource.ts';
-import { connectCourse } from '../support/server/courses.ts';
-import { waitUntil } from '../support/server/loopback.ts';
-import { buildOverpassJson, useCatalogue } from './support.ts';
+import { searchPlaces } from '../../src/placeSearch/searchPlaces.ts';
+import { addFeedIntegration } from '../support/courses.ts';
+import { waitUntil } from '../support/waitUntil.ts';
+import { buildOverpassJson } from './courseFiles.ts';
+import { useCatalogue } from './useCatalogue.ts';
 
 const catalogue = useCatalogue();
 const olmo = { id: 1, name: 'Olmo Golf', phone: '952000111' };
@@ -21,7 +22,7 @@ function importOwn(text, options) {
 
 async function addIntegration() {
   const [course] = await catalogue.listCourses();
-  await connectCourse(catalogue.pool, course.id, { url: 'https://feed.example' });
+  await addFeedIntegration(catalogue.pool, course.id, { url: 'https://feed.example' });
   return course;
 }
 
@@ -92,7 +93,7 @@ describe('a re-import', () => {
 });
 
 describe("an operator's correction", () => {
-  test('in a CSV outlasts newer open data, which still fills other fields', async () => {
+  test('in a CSV persists after an import of newer open data, which still fills other fields', async () => {
     await importOsm([olmo]);
     await importOwn('name,lat,lng,phone\nOlmo Golf,36.7,-4.5,600111222');
 
@@ -120,7 +121,7 @@ describe("an operator's correction", () => {
     await expect(secondImport).rejects.toThrow('line 2: the id belongs to "Olmo Golf"');
   });
 
-  test('made in SQL outlasts newer open data', async () => {
+  test('made in SQL persists after an import of newer open data', async () => {
     await importOsm([olmo]);
     await catalogue.pool.query(`UPDATE courses SET name = 'Edited'`);
 
@@ -200,7 +201,7 @@ describe('removeSource', () => {
     expect(await listCredits(catalogue.pool)).toMatchObject([{ text: 'GeoNames' }]);
   });
 
-  test('deletes an integration only when asked to', async () => {
+  test('deletes an integration only with shouldRemoveIntegrations', async () => {
     await importOsm([olmo]);
     await addIntegration();
 
@@ -213,10 +214,10 @@ describe('removeSource', () => {
     });
   });
 
-  test('removes finished courses, into which nothing was merged', async () => {
+  test('removes seeded courses, into which nothing was merged', async () => {
     await importOsm([olmo]);
     const [course] = await catalogue.listCourses();
-    await insertFinishedCourses(catalogue.pool, 'demo', [
+    await insertSeededCourses(catalogue.pool, 'demo', [
       { ...course, id: 'demo-1', name: 'Demo Pino' },
     ]);
     await addIntegration();

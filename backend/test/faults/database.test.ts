@@ -1,9 +1,11 @@
-import { beforeEach, expect, it } from 'vitest';
-import { insertLiveCourses } from '../support/server/courses.ts';
-import { startFeed } from '../support/server/feed.ts';
-import { waitUntil } from '../support/server/loopback.ts';
-import { startDatabaseProxy } from '../support/server/tcpProxy.ts';
-import { startTestServer, today, useTestDatabase } from '../support/server/testServer.ts';
+import { beforeEach, expect, test } from 'vitest';
+import { today } from '../support/clock.ts';
+import { insertLiveCourses } from '../support/courses.ts';
+import { useTestDatabase } from '../support/database.ts';
+import { startFeed } from '../support/feed.ts';
+import { startDatabaseProxy } from '../support/tcpProxy.ts';
+import { startTestServer } from '../support/testServer.ts';
+import { waitUntil } from '../support/waitUntil.ts';
 
 const database = useTestDatabase();
 const paths = [
@@ -28,7 +30,7 @@ async function sendBurst() {
   return [...new Set((await Promise.all(requests)).map(({ status }) => status))];
 }
 
-it('answers only 200 or 503 when the connection is cut under load', async () => {
+test('answers only 200 or 503 when the connection is cut under load', async () => {
   const bursts = [sendBurst(), sendBurst(), sendBurst()];
   await Promise.race(bursts);
 
@@ -38,7 +40,7 @@ it('answers only 200 or 503 when the connection is cut under load', async () => 
   expect(new Set(statuses)).toEqual(new Set([200, 503]));
 });
 
-it.each(['cut', 'stall'])('answers 503 during a %s and recovers after it', async (fault) => {
+test.each(['cut', 'stall'])('answers 503 during a %s and recovers after it', async (fault) => {
   await sendBurst();
 
   proxy[fault]();
@@ -48,13 +50,13 @@ it.each(['cut', 'stall'])('answers 503 during a %s and recovers after it', async
   await waitUntil(async () => expect(await sendBurst()).toEqual([200]));
 });
 
-it('stays live without the database', async () => {
+test('stays live without the database', async () => {
   proxy.cut();
 
   expect((await server.get('/health')).status).toBe(200);
 });
 
-it('refetches a course whose result could not be stored', async () => {
+test('refetches a course whose result could not be stored', async () => {
   feed.hold();
   const response = server.getTeeTimes('c1');
   await feed.waitForCalls(1);

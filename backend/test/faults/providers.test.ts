@@ -1,9 +1,10 @@
 import { Readable } from 'node:stream';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { listIntegrationStatuses } from '../../src/db/integrations.ts';
-import { connectCourse, insertLiveCourses } from '../support/server/courses.ts';
-import { replyWithStatus, startFeed } from '../support/server/feed.ts';
-import { startTestServer, useTestDatabase } from '../support/server/testServer.ts';
+import { addFeedIntegration, insertLiveCourses } from '../support/courses.ts';
+import { useTestDatabase } from '../support/database.ts';
+import { replyWithStatus, startFeed } from '../support/feed.ts';
+import { startTestServer } from '../support/testServer.ts';
 
 const database = useTestDatabase();
 let faultyFeed;
@@ -18,7 +19,7 @@ function* generateEndlessBody() {
   while (true) yield ' '.repeat(65_536);
 }
 
-it.each([
+test.each([
   ['resets the connection', (response) => response.socket.resetAndDestroy()],
   ['answers 429', replyWithStatus(429, { 'Retry-After': '60' })],
   ['answers 503', replyWithStatus(503)],
@@ -35,7 +36,7 @@ it.each([
   expect((await server.getTeeTimes('healthy')).status).toBe(200);
 });
 
-it.each([
+test.each([
   ['before the headers', () => {}],
   ['within the body', (response) => response.write('[')],
 ])('answers 504 when a provider hangs %s', async (_stage, reply) => {
@@ -47,12 +48,14 @@ it.each([
   expect(body).toMatchObject({ status: 504, code: 'providerTimeout' });
 });
 
-it('answers 504 at the request timeout and still caches the late reply', async () => {
+test('answers 504 at the request timeout and still caches the late reply', async () => {
   faultyFeed.hold();
-  const hastyServer = await startTestServer(database, { settings: { requestTimeoutMs: 300 } });
+  const shortTimeoutServer = await startTestServer(database, {
+    settings: { requestTimeoutMs: 300 },
+  });
   const otherServer = await startTestServer(database);
 
-  const { status } = await hastyServer.getTeeTimes('faulty');
+  const { status } = await shortTimeoutServer.getTeeTimes('faulty');
   await faultyFeed.waitForCalls(1);
   faultyFeed.release();
 
@@ -60,7 +63,7 @@ it('answers 504 at the request timeout and still caches the late reply', async (
   expect(faultyFeed.calls).toHaveLength(1);
 });
 
-it("serves other providers while one provider's queue is blocked", async () => {
+test("serves other providers while one provider's queue is blocked", async () => {
   faultyFeed.hold();
   const server = await startTestServer(database, { limits: { concurrency: 1 } });
   await server.getBatch(['faulty', 'sibling']);
@@ -72,7 +75,7 @@ it("serves other providers while one provider's queue is blocked", async () => {
   faultyFeed.release();
 });
 
-it("obeys Retry-After for the provider's other courses", async () => {
+test("obeys Retry-After for the provider's other courses", async () => {
   faultyFeed.reply = replyWithStatus(429, { 'Retry-After': '60' });
   const server = await startTestServer(database);
   await server.getTeeTimes('faulty');
@@ -83,7 +86,7 @@ it("obeys Retry-After for the provider's other courses", async () => {
   expect(faultyFeed.getCalledCourseIds()).toEqual(['faulty']);
 });
 
-it("keeps the provider's address out of the reply", async () => {
+test("keeps the provider's address out of the reply", async () => {
   faultyFeed.reply = replyWithStatus(403);
   const server = await startTestServer(database);
 
@@ -93,8 +96,8 @@ it("keeps the provider's address out of the reply", async () => {
   expect(text).not.toContain(faultyFeed.url);
 });
 
-it('reports an integration whose adapter does not exist', async () => {
-  await connectCourse(database.pool, 'faulty', faultyFeed, { adapter: 'retired' });
+test('reports an integration whose adapter does not exist', async () => {
+  await addFeedIntegration(database.pool, 'faulty', faultyFeed, { adapter: 'retired' });
   const server = await startTestServer(database);
 
   const { status } = await server.getTeeTimes('faulty');
@@ -105,7 +108,7 @@ it('reports an integration whose adapter does not exist', async () => {
   ]);
 });
 
-it('answers 502 when an adapter throws an unexpected error', async () => {
+test('answers 502 when an adapter throws an unexpected error', async () => {
   const adapter = { fetchTeeTimes: () => Promise.reject(new TypeError('Adapter defect.')) };
   const server = await startTestServer(database, { adapter });
 

@@ -1,10 +1,10 @@
 import { DateTime } from 'luxon';
-import { beforeEach, expect, it } from 'vitest';
-import { insertLiveCourses } from '../support/server/courses.ts';
-import { startFeed } from '../support/server/feed.ts';
-import { waitUntil } from '../support/server/loopback.ts';
-import { startServerProcess } from '../support/server/serverProcess.ts';
-import { useTestDatabase } from '../support/server/testServer.ts';
+import { beforeEach, expect, test } from 'vitest';
+import { insertLiveCourses } from '../support/courses.ts';
+import { useTestDatabase } from '../support/database.ts';
+import { startFeed } from '../support/feed.ts';
+import { startServerProcess } from '../support/serverProcess.ts';
+import { waitUntil } from '../support/waitUntil.ts';
 
 const database = useTestDatabase();
 const date = DateTime.now().plus({ days: 2 }).toISODate();
@@ -20,7 +20,7 @@ function startReplicas() {
   return Promise.all([startServerProcess(database), startServerProcess(database)]);
 }
 
-it('makes one fetch for 200 simultaneous requests to two processes', async () => {
+test('makes one fetch for 200 simultaneous requests to two processes', async () => {
   const replicas = await startReplicas();
 
   const requests = Array.from({ length: 200 }, (_, index) =>
@@ -35,7 +35,7 @@ it('makes one fetch for 200 simultaneous requests to two processes', async () =>
   expect(feed.calls).toHaveLength(1);
 }, 60_000);
 
-it('serves a course within one request after the fetching replica is killed', async () => {
+test('serves a course within one request after the fetching replica is killed', async () => {
   const [killedReplica, otherReplica] = await startReplicas();
   await killedReplica.getBatch(['c1'], date);
   await feed.waitForCalls(1);
@@ -47,7 +47,7 @@ it('serves a course within one request after the fetching replica is killed', as
   expect((await otherReplica.getTeeTimes('c1', date)).status).toBe(200);
 }, 60_000);
 
-it('on SIGTERM refuses new connections, finishes requests and exits with 0', async () => {
+test('on SIGTERM refuses new connections, finishes requests and exits with 0', async () => {
   const replica = await startServerProcess(database);
   const response = replica.getTeeTimes('c1', date);
   await feed.waitForCalls(1);

@@ -13,25 +13,25 @@ function buildOffer(overrides) {
   return { ...defaults, start, playerCounts: [1, 2, 3, 4], ...overrides };
 }
 
-function build(...overrides) {
+function buildFromOffers(...overrides) {
   return buildTeeTimes(overrides.map(buildOffer), context);
 }
 
 describe('rate choice', () => {
   test('a slot sold at several prices is one tee time at the lowest', () => {
-    const teeTimes = build({ price: 74.5 }, { price: 52 }, { price: 246 });
+    const teeTimes = buildFromOffers({ price: 74.5 }, { price: 52 }, { price: 246 });
 
     expect(summarizeTeeTimes(teeTimes)).toEqual(['08:10 18h 52 [1,2,3,4]']);
   });
 
   test("a cheaper rate for four neither hides the slot from a pair nor sets the pair's price", () => {
-    const teeTimes = build({ price: 40, playerCounts: [4] }, { price: 52 });
+    const teeTimes = buildFromOffers({ price: 40, playerCounts: [4] }, { price: 52 });
 
     expect(summarizeTeeTimes(teeTimes)).toEqual(['08:10 18h 52 [1,2,3]', '08:10 18h 40 [4]']);
   });
 
   test("a junior or members' rate never sets the price", () => {
-    const teeTimes = build(
+    const teeTimes = buildFromOffers(
       { rateName: 'Junior', price: null },
       { rateName: 'Members', price: 10 },
       { rateName: 'Green fee' },
@@ -41,31 +41,33 @@ describe('rate choice', () => {
   });
 
   test('a slot that only members can book is dropped', () => {
-    expect(build({ rateName: 'Socio' })).toEqual([]);
+    expect(buildFromOffers({ rateName: 'Socio' })).toEqual([]);
   });
 
   test('a known price is preferred to an unknown one', () => {
-    expect(build({ price: null }, { price: 52 })).toMatchObject([{ pricePerPlayer: 52 }]);
+    expect(buildFromOffers({ price: null }, { price: 52 })).toMatchObject([{ pricePerPlayer: 52 }]);
   });
 
   test('a party larger than the open spots is not offered', () => {
-    expect(build({ spotsOpen: 2 })).toMatchObject([{ spotsOpen: 2, allowedPlayerCounts: [1, 2] }]);
+    expect(buildFromOffers({ spotsOpen: 2 })).toMatchObject([
+      { spotsOpen: 2, allowedPlayerCounts: [1, 2] },
+    ]);
   });
 
   test('a full slot is dropped', () => {
-    expect(build({ spotsOpen: 0 })).toEqual([]);
+    expect(buildFromOffers({ spotsOpen: 0 })).toEqual([]);
   });
 });
 
 test('a course at offset zero gets a numeric offset', () => {
-  const [teeTime] = build({ start: DateTime.utc(2027, 7, 10, 8, 10) });
+  const [teeTime] = buildFromOffers({ start: DateTime.utc(2027, 7, 10, 8, 10) });
 
   expect(teeTime.startsAt).toBe('2027-07-10T08:10:00+00:00');
 });
 
 test('an id survives a change of price, open spots and minimum party size', () => {
-  const [before] = build({ price: 52, spotsOpen: 4, playerCounts: [2, 3, 4] });
-  const [after] = build({ price: 60, spotsOpen: 1, playerCounts: [1] });
+  const [before] = buildFromOffers({ price: 52, spotsOpen: 4, playerCounts: [2, 3, 4] });
+  const [after] = buildFromOffers({ price: 60, spotsOpen: 1, playerCounts: [1] });
 
   expect(after.id).toBe(before.id);
 });

@@ -4,10 +4,10 @@ import { demoBaseUrl } from '../../dev/providers/demoProfile.ts';
 import { fakesByAdapter } from '../../dev/providers/fakes/index.ts';
 import { startFakeProviders } from '../../dev/providers/index.ts';
 import { seedDemoCourses } from '../../dev/seed/courses.ts';
+import { createMigratedDatabase } from '../../dev/temporaryDatabase.ts';
 import { findIntegrations } from '../../src/db/integrations.ts';
-import { getDistanceKm } from '../../src/importers/geometry.ts';
+import { getDistanceKm } from '../../src/geometry.ts';
 import { importPlaces } from '../../src/importers/places/importPlaces.ts';
-import { createTestDatabase } from '../support/database.ts';
 import { buildRequest, fetchTeeTimes, startProviderWithReply } from './support.ts';
 
 function buildTown(name, lat, population) {
@@ -26,7 +26,7 @@ const otherCities = [40, 41, 42, 43, 44, 45].map((lat) => buildTown(`City ${lat}
 let database, providers, courses, integrations;
 
 beforeAll(async () => {
-  database = await createTestDatabase();
+  database = await createMigratedDatabase();
   providers = await startFakeProviders();
   const towns = [city, golfTown, smallTown, ...otherCities];
   await importPlaces(database.pool, { towns, divisionNames: new Map(), postalRows: [] });
@@ -127,7 +127,7 @@ test("a real course's integration goes to its own provider, within the rate limi
   expect(throttle).toHaveBeenCalledOnce();
 });
 
-test('a real course gets no invented times from a copied demo config', async () => {
+test('a real course gets no generated times from a copied demo config', async () => {
   await expect(fetchTeeTimes('teeitup', { origin: demoBaseUrl }, providers)).rejects.toThrow(
     'Only a demo course',
   );

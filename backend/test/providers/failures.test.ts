@@ -43,15 +43,18 @@ describe.each(Object.keys(fakesByAdapter))('%s', (adapterName) => {
 });
 
 describe.each(['foreup', 'golfmanager'])('%s credentials', (adapterName) => {
-  test.each([200, 401, 500])('stay out of the error when status %i echoes them', async (status) => {
-    const error = await getFailure(
-      ({ body, headers }, response) =>
-        response.status(status).send(`${body?.password ?? headers.authorization} is wrong`),
-      { adapterName },
-    );
+  test.each([200, 401, 500])(
+    'are omitted from the error when status %i echoes them',
+    async (status) => {
+      const error = await getFailure(
+        ({ body, headers }, response) =>
+          response.status(status).send(`${body?.password ?? headers.authorization} is wrong`),
+        { adapterName },
+      );
 
-    expect(error.stack).not.toMatch(/test-password|Basic|is wrong/);
-  });
+      expect(error.stack).not.toMatch(/test-password|Basic|is wrong/);
+    },
+  );
 
   test('are named when the environment lacks them', async () => {
     const error = await getFailure(vi.fn(), { adapterName, adapters: createAdapterRegistry({}) });
@@ -60,7 +63,7 @@ describe.each(['foreup', 'golfmanager'])('%s credentials', (adapterName) => {
     expect(error.message).toContain(`${adapterName.toUpperCase()}_`);
   });
 
-  test('cannot be configured to travel over plain HTTP', () => {
+  test('cannot be configured to be sent over plain HTTP', () => {
     const { configSchema } = createAdapterRegistry(testCredentials).get(adapterName);
     const config = fakesByAdapter[adapterName].createConfig('myclub');
 

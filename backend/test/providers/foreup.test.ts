@@ -38,13 +38,13 @@ test('signs in, then sends the token as x-authorization', async () => {
   ]);
 });
 
-test('asks for each round length', async () => {
+test('requests each round length', async () => {
   const teeTimes = await fetchTeeTimes('foreup', await startForeup());
 
   expect(summarizeTeeTimes(teeTimes)).toEqual(['07:00 18h 54 [1,2,3,4]', '07:00 9h 27 [1,2,3,4]']);
 });
 
-test('asks for the whole day on every side, in the booking class', async () => {
+test('requests the whole day on every side, in the booking class', async () => {
   const provider = await startForeup();
 
   await fetchTeeTimes('foreup', provider, { config: { bookingClassId: 3 } });

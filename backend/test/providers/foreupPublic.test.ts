@@ -14,7 +14,7 @@ function fetchSlots(slots, options) {
 
 const bothLengths = { holes: '9/18', green_fee_9: 30, green_fee_18: '56.50' };
 
-test('asks for every slot of the date, month first', async () => {
+test('requests every slot of the date, month first', async () => {
   const provider = await startProviderWithReply([]);
 
   await fetchTeeTimes('foreup-public', provider, { config: { bookingClassId: 3 } });

@@ -26,7 +26,7 @@ describe('golfmanager', () => {
     return fetchFromReply('golfmanager', rows.map(buildRow), { timezone });
   }
 
-  test('asks for the local day once per party size, with HTTP Basic', async () => {
+  test('requests the local day once per party size, with HTTP Basic', async () => {
     const provider = await startProviderWithReply([]);
 
     await fetchTeeTimes('golfmanager', provider, { config: { idResource: 5 } });
@@ -43,7 +43,7 @@ describe('golfmanager', () => {
     });
   });
 
-  test('learns the open spots from the party sizes that get the slot', async () => {
+  test('infers the open spots from the party sizes that get the slot', async () => {
     const provider = await startProvider(({ query }, response) =>
       response.json(query.slots <= 2 ? [buildRow()] : []),
     );
@@ -105,7 +105,7 @@ describe('golfmanager-public', () => {
     return fetchFromReply('golfmanager-public', reply, { timezone, config });
   }
 
-  test('asks for the date and the resource', async () => {
+  test('requests the date and the resource', async () => {
     const provider = await startProviderWithReply({ availability: [] });
 
     await fetchTeeTimes('golfmanager-public', provider, { config: { idResourceType: 2 } });

@@ -1,27 +1,18 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Command } from 'commander';
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  onTestFinished,
-  test,
-  vi,
-} from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
+import { createMigratedDatabase } from '../../dev/temporaryDatabase.ts';
 import { registerIntegrationCommands } from '../../src/cli/integrations.ts';
 import { findIntegrations, recordIntegrationSuccess } from '../../src/db/integrations.ts';
-import { insertCourse } from '../support/server/courses.ts';
-import { createTestDatabase } from '../support/database.ts';
+import { insertCourse } from '../support/courses.ts';
+import { createDirectory } from '../support/createDirectory.ts';
+import { runEntry } from '../support/serverProcess.ts';
 import { startProvider, startProviderWithReply } from './support.ts';
 
 let database;
 
 beforeAll(async () => {
-  database = await createTestDatabase();
+  database = await createMigratedDatabase();
   await insertCourse(database.pool, 'c-1', { name: 'Real Club de Golf Peñón' });
   await insertCourse(database.pool, 'c-2', { name: 'Heron Ridge Golf' });
 });
@@ -169,22 +160,39 @@ describe('import-integrations', () => {
   const secondRow = 'c-2,golfmanager-public,"{""tenant"":""heron""}",GBP';
 
   async function importLines(...lines) {
-    const directory = await mkdtemp(path.join(tmpdir(), 'teeward-'));
-    onTestFinished(() => rm(directory, { recursive: true }));
-    const filePath = path.join(directory, 'integrations.csv');
-    await writeFile(filePath, lines.join('\r\n'));
-    return runCommand('import-integrations', filePath);
+    const directory = await createDirectory({ 'integrations.csv': lines.join('\r\n') });
+    return runCommand('import-integrations', path.join(directory, 'integrations.csv'));
   }
 
-  test('counts added, replaced and unchanged rows', async () => {
+  test('counts added and replaced rows', async () => {
     await addTeeitup();
 
-    expect(await importLines(header, firstRow, secondRow)).toBe(
-      'Added 1, replaced 1, unchanged 0.',
-    );
-    expect(await importLines(header, firstRow, secondRow)).toBe(
-      'Added 0, replaced 0, unchanged 2.',
-    );
+    const output = await importLines(header, firstRow, secondRow);
+
+    expect(output).toBe('Added 1, replaced 1, unchanged 0.');
+  });
+
+  test('counts the rows of a repeated import as unchanged', async () => {
+    await importLines(header, firstRow, secondRow);
+
+    const output = await importLines(header, firstRow, secondRow);
+
+    expect(output).toBe('Added 0, replaced 0, unchanged 2.');
+  });
+
+  test('prints each invalid row on its own line', async () => {
+    const directory = await createDirectory({ 'a.csv': `${header}\nc-8,feed,{},\nc-9,feed,{},` });
+
+    const { stderr } = await runEntry(['src/cli.ts', 'import-integrations', 'a.csv'], {
+      DATABASE_URL: database.url,
+      INIT_CWD: directory,
+    });
+
+    expect(stderr.trim().split('\n')).toEqual([
+      'error: Nothing was imported. Invalid rows: 2.',
+      expect.stringMatching(/^Line 2: No course has the id "c-8"/),
+      expect.stringMatching(/^Line 3: No course has the id "c-9"/),
+    ]);
   });
 
   test('reads a file as a spreadsheet saves it', async () => {

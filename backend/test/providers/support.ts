@@ -1,9 +1,9 @@
 import express from 'express';
-import { onTestFinished, vi } from 'vitest';
+import { vi } from 'vitest';
 import { fakesByAdapter } from '../../dev/providers/fakes/index.ts';
-import { startLoopbackServer } from '../../dev/providers/loopbackServer.ts';
 import { testCredentials } from '../../dev/providers/testCredentials.ts';
 import { createAdapterRegistry } from '../../src/providers/registry.ts';
+import { serveOnLoopback } from '../support/loopback.ts';
 
 /** Serves `handle` on loopback until the test ends, and records each request. */
 export async function startProvider(handle) {
@@ -13,9 +13,7 @@ export async function startProvider(handle) {
     requests.push({ method, path, query: { ...request.query }, headers, body });
     handle(request, response, next);
   });
-  const { origin, close } = await startLoopbackServer(app);
-  onTestFinished(close);
-  return { origin, requests };
+  return { origin: await serveOnLoopback(app), requests };
 }
 
 export function startProviderWithReply(reply) {

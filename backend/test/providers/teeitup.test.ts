@@ -24,7 +24,7 @@ async function summarizeRates(...rates) {
   return summarizeTeeTimes(await fetchSlots([{ rates: rates.map(buildRate) }]));
 }
 
-test('asks for the date and facility, with the alias and an honest user agent', async () => {
+test('requests the date and facility, with the alias and the Teeward user agent', async () => {
   const provider = await startProviderWithReply([]);
 
   await fetchTeeTimes('teeitup', provider, { config: { facilityId: '1241' } });

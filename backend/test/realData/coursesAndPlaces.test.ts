@@ -1,21 +1,21 @@
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { createMigratedDatabase } from '../../dev/temporaryDatabase.ts';
 import { findCoursesWithinRadius, getCourse } from '../../src/db/courses.ts';
-import { searchPlaces } from '../../src/db/places.ts';
 import { listCredits } from '../../src/db/sources.ts';
 import { parseCourseFile } from '../../src/importers/courses/formats/parseCourseFile.ts';
 import { importCourses } from '../../src/importers/courses/importCourses.ts';
-import { openstreetmapCredit } from '../../src/importers/credits.ts';
+import { openStreetMapCredit } from '../../src/importers/credits.ts';
 import { readInputText } from '../../src/importers/inputFile.ts';
 import { readGazetteer } from '../../src/importers/places/geonames.ts';
 import { importPlaces } from '../../src/importers/places/importPlaces.ts';
-import { createTestDatabase } from '../support/database.ts';
+import { searchPlaces } from '../../src/placeSearch/searchPlaces.ts';
 
 const dataDirectory = process.env.REAL_DATA_DIRECTORY;
 const importTimeoutMs = 600_000;
 const courseFiles = [
   { fileName: 'osm-europe.geojson', source: 'osm-europe' },
-  { fileName: 'osm-iberia-names.csv', source: 'osm-iberia', credit: openstreetmapCredit },
+  { fileName: 'osm-iberia-names.csv', source: 'osm-iberia', credit: openStreetMapCredit },
   { fileName: 'opengolfapi-us.csv.gz', source: 'opengolfapi' },
 ];
 
@@ -47,13 +47,13 @@ async function findCourse(pattern) {
   return getCourse(database.pool, rows[0].id);
 }
 
-function search(query) {
+function findSuggestions(query) {
   return searchPlaces(database.pool, { query });
 }
 
 describe.skipIf(!dataDirectory)('the real catalogue', () => {
   beforeAll(async () => {
-    database = await createTestDatabase();
+    database = await createMigratedDatabase();
     await importRealPlaces();
     const [firstFile, ...otherFiles] = courseFiles;
     await importRealCourses(firstFile);
@@ -135,7 +135,7 @@ describe.skipIf(!dataDirectory)('the real catalogue', () => {
   test.each(['cordoba', 'CÓRDOBA', 'Co\u0301rdoba'])(
     '"%s" finds the three Córdobas',
     async (query) => {
-      const labels = (await search(query)).map(
+      const labels = (await findSuggestions(query)).map(
         ({ name, kind, countryCode }) => `${name} ${kind} ${countryCode}`,
       );
 
@@ -159,17 +159,17 @@ describe.skipIf(!dataDirectory)('the real catalogue', () => {
     ['11310', { name: 'Sotogrande' }],
     ['marbela', { name: 'Marbella' }],
   ])('"%s" finds %j first', async (query, expectedFields) => {
-    expect((await search(query))[0]).toMatchObject(expectedFields);
+    expect((await findSuggestions(query))[0]).toMatchObject(expectedFields);
   });
 
   test('"st andrews" has the Scottish town among the first three', async () => {
-    const places = await search('st andrews');
+    const places = await findSuggestions('st andrews');
 
     expect(places.slice(0, 3).map((place) => place.region)).toContain('Scotland');
   });
 
   test('the province of Cádiz is at its seat', async () => {
-    const province = (await search('cadiz')).find((place) => place.kind === 'province');
+    const province = (await findSuggestions('cadiz')).find((place) => place.kind === 'province');
 
     expect(province).toMatchObject({
       lat: expect.closeTo(36.53, 1),
@@ -178,7 +178,7 @@ describe.skipIf(!dataDirectory)('the real catalogue', () => {
   });
 
   test.each(['%%', '__', "''"])('"%s" finds nothing', async (query) => {
-    expect(await search(query)).toEqual([]);
+    expect(await findSuggestions(query)).toEqual([]);
   });
 
   test('no two places have the same label', async () => {

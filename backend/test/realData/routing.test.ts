@@ -1,10 +1,11 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { buildEngine } from '../../dev/valhalla/graph.ts';
 import { startValhallaServer } from '../../dev/valhalla/server.ts';
-import { startTestServer, useTestDatabase } from '../support/server/testServer.ts';
+import { useTestDatabase } from '../support/database.ts';
+import { startTestServer } from '../support/testServer.ts';
 
 const { REAL_DATA_DIRECTORY } = process.env;
 const andorraLaVella = '42.5078,1.5211';
@@ -33,7 +34,7 @@ describe.skipIf(!REAL_DATA_DIRECTORY)("the real Valhalla engine on Andorra's roa
     return (await server.get(`/routes?from=${from}&to=${destinations.join(';')}`)).body;
   }
 
-  it("gives 11.1 km to Vall d'Ordino and null off the graph, in one request", async () => {
+  test("gives 11.1 km to Vall d'Ordino and null off the graph, in one request", async () => {
     const routes = await getRoutes(andorraLaVella, [fontRomeu, vallDOrdino, malaga]);
 
     expect(routes).toEqual([
@@ -43,17 +44,17 @@ describe.skipIf(!REAL_DATA_DIRECTORY)("the real Valhalla engine on Andorra's roa
     ]);
   });
 
-  it('gives null from an origin off the graph', async () => {
+  test('gives null from an origin off the graph', async () => {
     expect(await getRoutes(fontRomeu, [vallDOrdino])).toEqual([null]);
   });
 
-  it('keeps a route exact beside a destination at the North Pole', async () => {
+  test('keeps a route exact beside a destination at the North Pole', async () => {
     const routes = await getRoutes(andorraLaVella, ['90,0', vallDOrdino]);
 
     expect(routes).toMatchObject([null, { meters: expect.closeTo(11_100, -2) }]);
   });
 
-  it('keeps a route exact among 100 destinations on and off the graph', async () => {
+  test('keeps a route exact among 100 destinations on and off the graph', async () => {
     const grid = Array.from(
       { length: 99 },
       (_, index) => `${42.42 + (index % 10) * 0.025},${1.4 + Math.floor(index / 10) * 0.04}`,

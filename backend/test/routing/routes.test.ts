@@ -1,9 +1,10 @@
 import { pino } from 'pino';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createValhallaClient } from '../../src/routing/valhallaClient.ts';
-import { serveOnLoopback } from '../support/server/loopback.ts';
-import { startTestServer, useTestDatabase } from '../support/server/testServer.ts';
-import { startFakeValhalla } from '../support/server/valhalla.ts';
+import { useTestDatabase } from '../support/database.ts';
+import { serveOnLoopback } from '../support/loopback.ts';
+import { startTestServer } from '../support/testServer.ts';
+import { startFakeValhalla } from '../support/valhalla.ts';
 
 const database = useTestDatabase();
 
@@ -17,13 +18,13 @@ async function getWithFakeEngine(path) {
 }
 
 describe('GET /route', () => {
-  it('converts kilometers to meters', async () => {
+  test('converts kilometers to meters', async () => {
     const body = await getWithFakeEngine('/route?from=42.5,1.5&to=42.6,1.234');
 
     expect(body).toEqual({ meters: 1234, durationSeconds: 60 });
   });
 
-  it('answers 404 when there is no route', async () => {
+  test('answers 404 when there is no route', async () => {
     const body = await getWithFakeEngine('/route?from=42.5,1.5&to=43.5,1.5');
 
     expect(body).toMatchObject({ status: 404, code: 'routeNotFound' });
@@ -31,7 +32,7 @@ describe('GET /route', () => {
 });
 
 describe('GET /routes', () => {
-  it.each([
+  test.each([
     ['off the graph', '43.5,1.5'],
     ['on an island', '41.5,1.5'],
     ['without a path', '42.5,3.5'],
@@ -42,13 +43,13 @@ describe('GET /routes', () => {
     expect(body).toMatchObject([{ meters: 2000 }, null, { meters: 1000 }]);
   });
 
-  it('returns only nulls for an origin off the graph', async () => {
+  test('returns only nulls for an origin off the graph', async () => {
     const body = await getWithFakeEngine('/routes?from=43.5,1.5&to=42.6,2;42.6,1');
 
     expect(body).toEqual([null, null]);
   });
 
-  it('limits the snapping of every point', async () => {
+  test('limits the snapping of every point', async () => {
     const engine = await startFakeValhalla();
 
     await getWithEngine(engine.url, '/routes?from=42.5,1.5&to=42.6,2');
@@ -62,7 +63,7 @@ describe('GET /routes', () => {
 });
 
 describe('a faulty engine', () => {
-  it.each([
+  test.each([
     ['resets the connection', (response) => response.socket.resetAndDestroy()],
     ['answers 500', (response) => response.writeHead(500).end()],
     ['answers HTML', (response) => response.end('<html></html>')],
@@ -75,7 +76,7 @@ describe('a faulty engine', () => {
     expect(body).toMatchObject({ status: 502, code: 'routingFailed' });
   });
 
-  it('gives a timeout when it hangs', async () => {
+  test('gives a timeout when it hangs', async () => {
     const engineUrl = await serveOnLoopback(() => {});
     const client = createValhallaClient(engineUrl, pino({ enabled: false }), 100);
 

@@ -1,37 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import pg from 'pg';
-import { runMigrations } from '../../src/db/migrate.ts';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { createMigratedDatabase } from '../../dev/temporaryDatabase.ts';
 
-function buildDatabaseUrl(databaseName) {
-  const url = new URL(process.env.DATABASE_URL);
-  url.pathname = databaseName;
-  return url.href;
-}
-
-async function runMaintenanceQuery(sql) {
-  const client = new pg.Client(buildDatabaseUrl('postgres'));
-  await client.connect();
-  try {
-    await client.query(sql);
-  } finally {
-    await client.end();
-  }
-}
-
-/** Creates a migrated, temporary database on the server at DATABASE_URL. */
-export async function createTestDatabase() {
-  const databaseName = `teeward_test_${randomUUID().replaceAll('-', '')}`;
-  const url = buildDatabaseUrl(databaseName);
-  await runMaintenanceQuery(`CREATE DATABASE ${databaseName}`);
-  await runMigrations(url);
-  const pool = new pg.Pool({ connectionString: url });
-
-  async function drop() {
-    // DROP DATABASE terminates connections that are still closing.
-    pool.on('error', () => {});
-    await pool.end();
-    await runMaintenanceQuery(`DROP DATABASE ${databaseName} WITH (FORCE)`);
-  }
-
-  return { url, pool, drop };
+/** One database for the test file, without courses at the start of each test. */
+export function useTestDatabase() {
+  const database = {};
+  beforeAll(async () => {
+    Object.assign(database, await createMigratedDatabase());
+  });
+  beforeEach(async () => {
+    await database.pool.query('DELETE FROM courses');
+  });
+  afterAll(() => database.drop());
+  return database;
 }

@@ -2,15 +2,15 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DateTime } from 'luxon';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { serveOnLoopback } from '../../../backend/bench/support/loopback.ts';
 import { addCleanup, runCleanups } from '../../../backend/bench/support/cleanup.ts';
-import { createEmptyDatabase } from '../../../backend/bench/support/database.ts';
+import { createBenchmarkDatabase } from '../../../backend/bench/support/database.ts';
+import { serveOnLoopback } from '../../../backend/bench/support/loopback.ts';
 import {
   buildServer,
-  importRealData,
   runCli,
   startProductionServer,
 } from '../../../backend/bench/support/production.ts';
+import { importRealData } from '../../../backend/bench/support/realData.ts';
 import { startPreview } from '../support/startPreview';
 
 const dataDirectory = process.env.REAL_DATA_DIRECTORY;
@@ -84,7 +84,7 @@ function listTeeTimeLabels(page) {
 
 describe.skipIf(!dataDirectory)('the app on the production server with real data', () => {
   beforeAll(async () => {
-    database = await createEmptyDatabase();
+    database = await createBenchmarkDatabase();
     await importRealData(database, dataDirectory);
     await buildServer();
     preview = await startPreview();

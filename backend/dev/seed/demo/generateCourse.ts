@@ -6,7 +6,7 @@ import { findCountryCurrency } from '../../../src/providers/currency.ts';
 import { chooseDemoCurrency } from '../../providers/demoPrices.ts';
 import { demoBaseUrl, demoCourseIdPrefix, getDemoProfile } from '../../providers/demoProfile.ts';
 import { fakesByAdapter } from '../../providers/fakes/index.ts';
-import { createRandom, type Random } from '../../providers/random.ts';
+import { createRandom, type Random } from '../../random.ts';
 import { buildDemoName } from './names.ts';
 import type { Site } from './sites.ts';
 
@@ -38,7 +38,7 @@ const facilityProbabilities = {
 
 const fakes = Object.entries(fakesByAdapter);
 
-/** No country assigns a national number that starts with 000, so a tap rings nobody. */
+/** No country assigns a national number that starts with 000, so the number cannot be dialled. */
 function generatePhone(countryCode: string, random: Random): string {
   const callingCode = isSupportedCountry(countryCode) ? getCountryCallingCode(countryCode) : '1';
   return `+${callingCode} 000 555 ${random.getInteger(100, 1000)}`;

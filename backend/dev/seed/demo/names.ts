@@ -1,5 +1,5 @@
 import type { CourseType } from '../../../src/contract/course.ts';
-import type { Random } from '../../providers/random.ts';
+import type { Random } from '../../random.ts';
 
 interface Vocabulary {
   countryCodes: string[];

@@ -1,13 +1,6 @@
-import { createSpatialIndex, type Position } from '../../../src/importers/geometry.ts';
-import { createRandom, type Random } from '../../providers/random.ts';
-
-export interface Town extends Position {
-  name: string;
-  province: string;
-  countryCode: string;
-  timezone: string;
-  population: number;
-}
+import type { Town } from '../../../src/db/towns.ts';
+import { createSpatialIndex, type Position } from '../../../src/geometry.ts';
+import { createRandom, type Random } from '../../random.ts';
 
 export interface Site extends Position {
   town: Town;
@@ -26,7 +19,7 @@ const golfTowns = new Set([
 // Their sum is the app's default search radius, 25 km.
 const neighborRadiusKm = 22;
 const maxOffsetKm = 3;
-/** A city has few towns close to its center, so the center itself hosts the innermost sites. */
+/** A city has few towns close to its center, so the innermost sites are offsets from the center. */
 const innerOffsetsKm = [3, 6, 9];
 const kmPerDegree = 111.2;
 
@@ -37,7 +30,7 @@ function getExpectedCourseCount({ countryCode, name, population }: Town): number
   return population >= 8000 ? 1 : 0;
 }
 
-/** Leans towards the neighbouring towns, which keeps a coastal town's courses out of the sea. */
+/** Biases the bearing towards the neighbouring towns, which keeps a coastal town's courses out of the sea. */
 function choosePosition(town: Town, neighbors: Town[], offsetKm: number, random: Random): Position {
   const northward = neighbors.reduce((sum, { lat }) => sum + lat - town.lat, 0);
   const eastward = neighbors.reduce((sum, { lng }) => sum + lng - town.lng, 0);
@@ -68,14 +61,14 @@ export function chooseSites(towns: Town[]): Site[] {
   for (const { town: center, expectedCount } of centers) {
     const missingCount = expectedCount - (nearbySiteCounts.get(center) ?? 0);
     if (missingCount <= 0) continue;
-    const hosts = findNeighbors(center);
+    const nearbyTowns = findNeighbors(center);
     for (let index = 0; index < missingCount; index++) {
       const innerOffsetKm =
         missingCount > innerOffsetsKm.length ? innerOffsetsKm[index] : undefined;
-      // Hosts are ordered by distance, so the sites spread from the center outwards.
-      const hostIndex = innerOffsetKm ? 0 : Math.floor((index / missingCount) * hosts.length);
-      const town = hosts[hostIndex] ?? center;
-      const neighbors = town === center ? hosts : findNeighbors(town);
+      // The towns are ordered by distance, so the sites spread from the center outwards.
+      const townIndex = innerOffsetKm ? 0 : Math.floor((index / missingCount) * nearbyTowns.length);
+      const town = nearbyTowns[townIndex] ?? center;
+      const neighbors = town === center ? nearbyTowns : findNeighbors(town);
       sites.push({
         town,
         ...choosePosition(town, neighbors, innerOffsetKm ?? maxOffsetKm, random),

@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
-import { groupBy } from '../collections.ts';
-import { createSpatialIndex, getDistanceKm } from '../geometry.ts';
+import { groupBy } from '../../collections.ts';
+import { createSpatialIndex, getDistanceKm } from '../../geometry.ts';
 import type { ImportedRecord } from './changes.ts';
 import {
   createCandidate,
@@ -13,7 +13,7 @@ import {
 import { compareRecords } from './merge.ts';
 import { skipRow, type IncomingRecord, type SkippedRow } from './types.ts';
 
-interface Node extends Candidate {
+interface MatchCandidate extends Candidate {
   key: string;
   /** Undefined until an incoming record is assigned. */
   courseId?: string;
@@ -25,7 +25,7 @@ function generateCourseId(source: string, key: string): string {
   return `c-${hash('sha256', `${source}\n${key}`).slice(0, 14)}`;
 }
 
-function toNode(record: ImportedRecord): Node {
+function toCandidate(record: ImportedRecord): MatchCandidate {
   return {
     ...createCandidate(record.source, record.fields),
     key: record.key,
@@ -34,17 +34,20 @@ function toNode(record: ImportedRecord): Node {
 }
 
 /** `neighbors` is ordered by distance, so the nearest wins among equal scores. */
-function findBestMatch(node: Node, neighbors: Node[]): Node | undefined {
-  const scores = neighbors.map((neighbor) => scoreMatch(node, neighbor));
+function findBestMatch(
+  candidate: MatchCandidate,
+  neighbors: MatchCandidate[],
+): MatchCandidate | undefined {
+  const scores = neighbors.map((neighbor) => scoreMatch(candidate, neighbor));
   const bestScore = Math.max(0, ...scores);
   return bestScore > 0 ? neighbors[scores.indexOf(bestScore)] : undefined;
 }
 
 /** Guards against two files that number their rows alike: a row may rename or move, not both. */
-function findIdConflict(node: Node, owners: Node[]): string | undefined {
-  const isOwner = (owner: Node): boolean =>
-    `${owner.words}` === `${node.words}` ||
-    getDistanceKm(owner.fields, node.fields) <= maxMatchDistanceKm;
+function findIdConflict(candidate: MatchCandidate, owners: MatchCandidate[]): string | undefined {
+  const isOwner = (owner: MatchCandidate): boolean =>
+    `${owner.words}` === `${candidate.words}` ||
+    getDistanceKm(owner.fields, candidate.fields) <= maxMatchDistanceKm;
   if (owners.length === 0 || owners.some(isOwner)) return undefined;
   return `the id belongs to "${owners[0]?.fields.name}", which has another name and position`;
 }
@@ -53,23 +56,25 @@ function findIdConflict(node: Node, owners: Node[]): string | undefined {
 function assignKnownRecords(
   source: string,
   records: IncomingRecord[],
-  storedNodes: Node[],
-): { nodes: Node[]; skippedRows: SkippedRow[] } {
-  const ownersById = groupBy(storedNodes, (node) => node.courseId ?? '');
+  storedCandidates: MatchCandidate[],
+): { candidates: MatchCandidate[]; skippedRows: SkippedRow[] } {
+  const ownersById = groupBy(storedCandidates, (candidate) => candidate.courseId ?? '');
   const previousIds = new Map(
-    storedNodes.filter((node) => node.source === source).map((node) => [node.key, node.courseId]),
+    storedCandidates
+      .filter((candidate) => candidate.source === source)
+      .map((candidate) => [candidate.key, candidate.courseId]),
   );
-  const nodes: Node[] = [];
+  const candidates: MatchCandidate[] = [];
   const skippedRows: SkippedRow[] = [];
   for (const record of records) {
     const { key, courseId: statedId } = record;
-    const node: Node = { ...createCandidate(source, record.fields), key, statedId };
+    const candidate: MatchCandidate = { ...createCandidate(source, record.fields), key, statedId };
     const owners = statedId ? ownersById.get(statedId) : undefined;
-    const conflict = owners && findIdConflict(node, owners);
+    const conflict = owners && findIdConflict(candidate, owners);
     if (conflict) skippedRows.push(skipRow(record, 'invalid', conflict));
-    else nodes.push({ ...node, courseId: owners ? statedId : previousIds.get(key) });
+    else candidates.push({ ...candidate, courseId: owners ? statedId : previousIds.get(key) });
   }
-  return { nodes, skippedRows };
+  return { candidates, skippedRows };
 }
 
 /**
@@ -81,34 +86,37 @@ export function assignCourses(
   incomingRecords: IncomingRecord[],
   storedRecords: ImportedRecord[],
 ): { records: ImportedRecord[]; skippedRows: SkippedRow[] } {
-  const storedNodes = storedRecords.map(toNode);
+  const storedCandidates = storedRecords.map(toCandidate);
   const sortedRecords = incomingRecords.toSorted(compareRecords);
-  const { nodes, skippedRows } = assignKnownRecords(source, sortedRecords, storedNodes);
+  const { candidates, skippedRows } = assignKnownRecords(source, sortedRecords, storedCandidates);
 
-  const findNearby = createSpatialIndex([...storedNodes, ...nodes], (node) => node.fields);
-  const listNeighbors = (node: Node, radiusKm: number): Node[] =>
-    findNearby(node.fields, { radiusKm, limit: maxNeighborCount }).filter(
+  const findNearby = createSpatialIndex(
+    [...storedCandidates, ...candidates],
+    (candidate) => candidate.fields,
+  );
+  const listNeighbors = (candidate: MatchCandidate, radiusKm: number): MatchCandidate[] =>
+    findNearby(candidate.fields, { radiusKm, limit: maxNeighborCount }).filter(
       (other) => other.courseId,
     );
-  const findMatchingId = (node: Node): string | undefined =>
-    findBestMatch(node, listNeighbors(node, maxMatchDistanceKm))?.courseId;
+  const findMatchingId = (candidate: MatchCandidate): string | undefined =>
+    findBestMatch(candidate, listNeighbors(candidate, maxMatchDistanceKm))?.courseId;
 
   // Every match by name comes first, so that a renamed row cannot take another row's course.
-  for (const node of nodes) node.courseId ??= findMatchingId(node);
-  const claimedIds = new Set(nodes.map((node) => node.courseId));
-  const findRenamedId = (node: Node): string | undefined =>
-    listNeighbors(node, samePositionKm).find(
+  for (const candidate of candidates) candidate.courseId ??= findMatchingId(candidate);
+  const claimedIds = new Set(candidates.map((candidate) => candidate.courseId));
+  const findRenamedId = (candidate: MatchCandidate): string | undefined =>
+    listNeighbors(candidate, samePositionKm).find(
       (other) => other.source === source && !claimedIds.has(other.courseId),
     )?.courseId;
 
-  const records = nodes.map((node) => {
-    node.courseId ??=
-      findMatchingId(node) ??
-      node.statedId ??
-      findRenamedId(node) ??
-      generateCourseId(source, node.key);
-    claimedIds.add(node.courseId);
-    return { source, key: node.key, courseId: node.courseId, fields: node.fields };
+  const records = candidates.map((candidate) => {
+    candidate.courseId ??=
+      findMatchingId(candidate) ??
+      candidate.statedId ??
+      findRenamedId(candidate) ??
+      generateCourseId(source, candidate.key);
+    claimedIds.add(candidate.courseId);
+    return { source, key: candidate.key, courseId: candidate.courseId, fields: candidate.fields };
   });
   return { records, skippedRows };
 }

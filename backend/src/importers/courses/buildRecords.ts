@@ -1,4 +1,4 @@
-import { cleanText, foldName } from '../text.ts';
+import { cleanText, foldName } from '../../text.ts';
 import { normalizeContacts } from './contacts.ts';
 import { deriveLayout } from './layout.ts';
 import type { Locate } from './locate.ts';
@@ -40,7 +40,7 @@ function getPriority(row: SourceRow, isOperatorData: boolean): number {
   return row.courseId ? recordPriorities.operatorById : recordPriorities.operator;
 }
 
-function round(value: number, digitCount: number): number {
+function roundDecimal(value: number, digitCount: number): number {
   // Adding 0 turns -0 into 0, as JSON does.
   return Number(value.toFixed(digitCount)) + 0;
 }
@@ -50,7 +50,7 @@ function createKeyGenerator(): (row: SourceRow) => string {
   const counts = new Map<string, number>();
   return (row) => {
     const key = cleanText(
-      row.key ?? `${foldName(row.name)}@${round(row.lat, 4)},${round(row.lng, 4)}`,
+      row.key ?? `${foldName(row.name)}@${roundDecimal(row.lat, 4)},${roundDecimal(row.lng, 4)}`,
     );
     const count = (counts.get(key) ?? 0) + 1;
     counts.set(key, count);
@@ -84,9 +84,9 @@ export function buildRecords(rows: SourceRow[], options: BuildOptions): BuiltRec
       fields: {
         priority: getPriority(row, isOperatorData),
         name: row.name,
-        lat: round(row.lat, 6),
-        lng: round(row.lng, 6),
-        areaHectares: row.areaHectares ? round(row.areaHectares, 1) : null,
+        lat: roundDecimal(row.lat, 6),
+        lng: roundDecimal(row.lng, 6),
+        areaHectares: row.areaHectares ? roundDecimal(row.areaHectares, 1) : null,
         address: formatAddress(row, location.countryCode),
         municipality: cleanText(row.municipality ?? ''),
         province: cleanText(row.province ?? ''),

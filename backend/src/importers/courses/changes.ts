@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { groupBy, listDistinct } from '../../collections.ts';
 import {
   deleteCourseRecords,
   getMergedCourses,
@@ -13,7 +14,6 @@ import {
   type StoredCourse,
 } from '../../db/courseWrites.ts';
 import type { Queryable } from '../../db/queryable.ts';
-import { groupBy, listDistinct } from '../collections.ts';
 import { keepEdits, mergeRecords } from './merge.ts';
 import type { RecordFields } from './types.ts';
 

@@ -1,7 +1,7 @@
 import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import type { BookingMethod } from '../../contract/course.ts';
-import { cleanText } from '../text.ts';
+import { cleanText } from '../../text.ts';
 import type { SourceRow } from './types.ts';
 
 export interface Contacts {

@@ -1,13 +1,10 @@
 import type pg from 'pg';
 import type { Credit } from '../../contract/credit.ts';
-import {
-  listCourseRecords,
-  listFinishedCourseIds,
-  listIntegratedCourseIds,
-} from '../../db/courseRecords.ts';
-import { listTowns } from '../../db/placeWrites.ts';
+import { listCourseRecords, listSeededCourseIds } from '../../db/courseRecords.ts';
+import { listIntegratedCourseIds } from '../../db/integrations.ts';
 import type { Queryable } from '../../db/queryable.ts';
 import { listSources, lockCatalogue, saveSource } from '../../db/sources.ts';
+import { listTowns } from '../../db/towns.ts';
 import { withTransaction } from '../../db/transaction.ts';
 import { ImportError } from '../importError.ts';
 import { assignCourses } from './assign.ts';
@@ -60,11 +57,11 @@ function assertImportable(rowCount: number, skippedRows: SkippedRow[], shouldPru
   }
 }
 
-/** A finished course has no records to merge with, so a row must not take its id. */
-async function rejectFinishedIds(db: Queryable, rows: ParsedRow[]): Promise<ParsedRow[]> {
-  const finishedIds = new Set<string | undefined>(await listFinishedCourseIds(db));
+/** A seeded course has no records to merge with, so a row must not take its id. */
+async function rejectSeededIds(db: Queryable, rows: ParsedRow[]): Promise<ParsedRow[]> {
+  const seededIds = new Set<string | undefined>(await listSeededCourseIds(db));
   return rows.map((row) =>
-    !isSkipped(row) && finishedIds.has(row.courseId)
+    !isSkipped(row) && seededIds.has(row.courseId)
       ? skipRow(row, 'invalid', `id "${row.courseId}" belongs to a course that was not imported`)
       : row,
   );
@@ -82,7 +79,7 @@ async function runImport(
   const isOperatorData = file.format === 'CSV' && credit === null;
 
   const towns = await listTowns(db);
-  const selected = selectRows(await rejectFinishedIds(db, file.rows), isOperatorData);
+  const selected = selectRows(await rejectSeededIds(db, file.rows), isOperatorData);
   const built = buildRecords(selected.rows, {
     isOperatorData,
     locate: createLocator(towns),

@@ -1,4 +1,4 @@
-import type { Course } from '../../contract/course.ts';
+import { holeCounts, type Course } from '../../contract/course.ts';
 import { foldCourseName } from './names.ts';
 import type { Layout, SourceRow } from './types.ts';
 
@@ -7,7 +7,7 @@ type LayoutEvidence = Pick<SourceRow, 'holes' | 'type'>;
 const holeCountPattern =
   /\b(?<!\b\d+ )(\d{1,2}|nine|eighteen) ?(?:holes?|loch|trous|hoyos|buche|buracos|forats|hals?|hullers?|jamek)\b/;
 const holeCountWords: Record<string, number> = { nine: 9, eighteen: 18 };
-const holeCounts = [9, 18, 27, 36] as const;
+export const parRange = { min: 18, max: 150 };
 
 const layoutsByPar = [
   { minPar: 27, maxPar: 27, holes: 9, type: 'par3' },
@@ -28,6 +28,10 @@ export function findLayoutInText(text: string): LayoutEvidence {
   return /\bexecutive\b/.test(words) ? { holes, type: 'executive' } : { holes };
 }
 
+export function isValidPar(par: number): boolean {
+  return Number.isInteger(par) && par >= parRange.min && par <= parRange.max;
+}
+
 function getTypeByHoles(holes: Course['holes']): Course['type'] {
   if (holes === null) return null;
   return holes === 9 ? 'nine' : 'eighteen';
@@ -36,8 +40,7 @@ function getTypeByHoles(holes: Course['holes']): Course['type'] {
 /** Holes, par and type from evidence only. Without evidence a field is null. */
 export function deriveLayout(row: Pick<SourceRow, 'name' | 'holes' | 'par' | 'type'>): Layout {
   const named = findLayoutInText(row.name);
-  const par =
-    row.par && Number.isInteger(row.par) && row.par >= 18 && row.par <= 150 ? row.par : null;
+  const par = row.par && isValidPar(row.par) ? row.par : null;
   const parLayout = layoutsByPar.find(
     ({ minPar, maxPar }) => par !== null && par >= minPar && par <= maxPar,
   );

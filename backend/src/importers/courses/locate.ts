@@ -1,7 +1,7 @@
 import { getCountryForTimezone } from 'countries-and-timezones';
-import type { Town } from '../../db/placeWrites.ts';
-import { createSpatialIndex } from '../geometry.ts';
-import { foldName } from '../text.ts';
+import type { Town } from '../../db/towns.ts';
+import { createSpatialIndex } from '../../geometry.ts';
+import { foldName } from '../../text.ts';
 import { findLandTimezone } from '../timezones.ts';
 import type { RecordFields, SourceRow } from './types.ts';
 

@@ -1,4 +1,4 @@
-import { getDistanceKm } from '../geometry.ts';
+import { getDistanceKm } from '../../geometry.ts';
 import { foldCourseName, isShortFormOf, listDistinctiveWords } from './names.ts';
 import type { RecordFields } from './types.ts';
 

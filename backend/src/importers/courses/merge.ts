@@ -16,7 +16,7 @@ function countFacts(fields: RecordFields): number {
   );
 }
 
-/** Orders the operator's records first, then the richest, then the largest. */
+/** Orders the operator's records first, then the most complete, then the largest. */
 export function compareRecords(a: KeyedRecord, b: KeyedRecord): number {
   return (
     b.fields.priority - a.fields.priority ||

@@ -1,4 +1,4 @@
-import { foldName } from '../text.ts';
+import { foldName } from '../../text.ts';
 
 /** Words that say "golf course" or join other words, in the languages of the main golf markets. */
 const genericWordPattern = new RegExp(
@@ -10,7 +10,7 @@ const genericWordPattern = new RegExp(
   ].join('|')})$`,
 );
 
-/** Words that tell the courses of one club apart. */
+/** Words that distinguish the courses of one club. */
 const layoutWordPattern = new RegExp(
   `^(?:${[
     '\\d+|i{1,3}|iv|[a-d]|pitchputt|par3|executive|short|academy|old|new|championship|nine',

@@ -1,5 +1,5 @@
-import { groupBy, listDistinct } from '../collections.ts';
-import { createSpatialIndex } from '../geometry.ts';
+import { groupBy, listDistinct } from '../../collections.ts';
+import { createSpatialIndex } from '../../geometry.ts';
 import { deriveLayout } from './layout.ts';
 import { foldCourseName, isLayoutWord, listDistinctiveWords } from './names.ts';
 import type { SourceRow } from './types.ts';
@@ -22,7 +22,7 @@ const namePatterns = [
 ];
 
 /** True for the name of one course of a club, such as "Lakes at Oak Club" or "Oak Club Lakes". */
-export function namesClubLayout(name: string): boolean {
+export function isClubLayoutName(name: string): boolean {
   return namePatterns.some((pattern) => pattern.test(name));
 }
 
@@ -40,7 +40,7 @@ function listLoopWords({ words }: ClubLayout): string[] {
 }
 
 /** "First Nine Second Nine" and "Red White" name two nines. */
-function namesTwoNines({ words }: ClubLayout): boolean {
+function isPairOfNines({ words }: ClubLayout): boolean {
   const isPair =
     words.length === 2 && words.every((word) => /^\D+$/.test(word) && isLayoutWord(word));
   const hasDescriptor = words.some((word) => /^(nine|old|new|championship|executive)$/.test(word));
@@ -65,7 +65,7 @@ function isCombination(layout: ClubLayout, siblings: ClubLayout[]): boolean {
     listLoopWords(other).some((word) => words.includes(word)),
   );
   const rotates = relatives.some((a) => relatives.some((b) => a !== b && isRotation(a, b)));
-  return namesTwoNines(layout) || (words.length > 1 && rotates);
+  return isPairOfNines(layout) || (words.length > 1 && rotates);
 }
 
 function isSingleNine({ row, words }: ClubLayout): boolean {

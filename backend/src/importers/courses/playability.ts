@@ -49,7 +49,7 @@ function findReasonInWords(words: string): SkipReason | undefined {
 }
 
 /** True for "Oak Golf Club & Driving Range": one of the things that the name lists is a course. */
-function listsCourse(name: string): boolean {
+function hasCourseInName(name: string): boolean {
   const parts = foldCourseName(name.replace(/[&+/]/g, ' and ')).split(/ (?:and|und|et|y) /);
   return parts.some(
     (part) =>
@@ -60,7 +60,7 @@ function listsCourse(name: string): boolean {
 }
 
 function isPracticeOnly(row: SourceRow, words: string): boolean {
-  if (!possiblePracticePattern.test(words) || listsCourse(row.name)) return false;
+  if (!possiblePracticePattern.test(words) || hasCourseInName(row.name)) return false;
   if (row.holes || /\b(course|pitchputt|par3)\b/.test(words)) return false;
   if (row.areaHectares) return row.areaHectares < maxPracticeHectares;
   return !row.par || /\brange\b/.test(words);
@@ -78,7 +78,7 @@ export function findUnplayableReason(row: SourceRow): SkipReason | undefined {
   if (words === '') return 'unnamed';
   if (closedPattern.test(words) || closedRemarkPattern.test(row.name)) return 'closed';
   const reason = findReasonInWords(words);
-  if (reason && !listsCourse(row.name)) return reason;
+  if (reason && !hasCourseInName(row.name)) return reason;
   if (coursePartPattern.test(words)) return 'part of a course';
   const holes = row.holes ?? findLayoutInText(row.name).holes ?? Infinity;
   if (holes < minHoleCount || isPracticeOnly(row, words)) return 'practice facility';

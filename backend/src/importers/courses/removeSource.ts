@@ -1,9 +1,6 @@
 import type pg from 'pg';
-import {
-  listCourseRecords,
-  listFinishedCourseIds,
-  listIntegratedCourseIds,
-} from '../../db/courseRecords.ts';
+import { listCourseRecords, listSeededCourseIds } from '../../db/courseRecords.ts';
+import { listIntegratedCourseIds } from '../../db/integrations.ts';
 import { deleteSource, listSources, lockCatalogue, placesSourceName } from '../../db/sources.ts';
 import { withTransaction } from '../../db/transaction.ts';
 import { ImportError } from '../importError.ts';
@@ -41,7 +38,7 @@ export async function removeSource(
       isOperatorData: false,
     });
 
-    // The integrations of finished courses came with them. The others are the operator's work.
+    // Only the operator's integrations need confirmation: those of seeded courses are generated.
     const integratedIds = await listIntegratedCourseIds(db);
     const configuredIds = changes.deletedCourseIds.filter((id) => integratedIds.has(id));
     if (configuredIds.length > 0 && !shouldRemoveIntegrations) {
@@ -52,7 +49,7 @@ export async function removeSource(
     }
     const deletedCourseIds = [
       ...changes.deletedCourseIds,
-      ...(await listFinishedCourseIds(db, source)),
+      ...(await listSeededCourseIds(db, source)),
     ];
     await applyChanges(db, { ...changes, deletedCourseIds });
     await deleteSource(db, source);

@@ -1,9 +1,9 @@
-import { createSpatialIndex, type FindNearby } from '../geometry.ts';
-import { cleanText } from '../text.ts';
+import { createSpatialIndex, type FindNearby } from '../../geometry.ts';
+import { cleanText } from '../../text.ts';
 import { deriveLayout } from './layout.ts';
 import { maxNeighborCount, samePositionKm } from './matching.ts';
 import { isDescriptiveName, isShortFormOf, listDistinctiveWords } from './names.ts';
-import { combineNines, namesClubLayout } from './nines.ts';
+import { combineNines, isClubLayoutName } from './nines.ts';
 import { findUnplayableReason } from './playability.ts';
 import { isSkipped, skipRow, type ParsedRow, type SkippedRow, type SourceRow } from './types.ts';
 
@@ -12,7 +12,7 @@ const sameSiteRadiusKm = 1.2;
 /** The replacement character, or UTF-8 that was once decoded as Windows-1252 ("MÃ¡laga"). */
 const garbledTextPattern = /\ufffd|Ã[\u0080-\u00bf]|â€/;
 
-function screenRow(parsedRow: SourceRow, isOperatorData: boolean): ParsedRow {
+function validateRow(parsedRow: SourceRow, isOperatorData: boolean): ParsedRow {
   const row = { ...parsedRow, name: cleanText(parsedRow.name) };
   if (row.name.length > maxNameLength) {
     return skipRow(row, 'invalid', `name is longer than ${maxNameLength} characters`);
@@ -34,12 +34,12 @@ function isAnonymousPart(row: SourceRow, findNearby: FindNearby<SourceRow>): boo
   return neighbors.some(({ name }) => !isDescriptiveName(name));
 }
 
-/** A geocoder put "River Club" on "Charles River Club", with the par and access of a namesake. */
-function isMisplacedNamesake(row: SourceRow, findNearby: FindNearby<SourceRow>): boolean {
+/** A geocoder put "River Club" on "Charles River Club", with the par and access of another club. */
+function isGeocodingError(row: SourceRow, findNearby: FindNearby<SourceRow>): boolean {
   return findNearby(row, { radiusKm: samePositionKm, limit: maxNeighborCount }).some(
     ({ name }) =>
       name !== row.name &&
-      !namesClubLayout(name) &&
+      !isClubLayoutName(name) &&
       isShortFormOf(listDistinctiveWords(row.name), listDistinctiveWords(name)),
   );
 }
@@ -48,7 +48,7 @@ function skipRedundantRows(rows: SourceRow[]): ParsedRow[] {
   const findNearby = createSpatialIndex(rows, (row) => row);
   return rows.map((row) => {
     if (isAnonymousPart(row, findNearby)) return skipRow(row, 'part of a course', row.name);
-    return isMisplacedNamesake(row, findNearby) ? skipRow(row, 'duplicate', row.name) : row;
+    return isGeocodingError(row, findNearby) ? skipRow(row, 'duplicate', row.name) : row;
   });
 }
 
@@ -60,7 +60,7 @@ export function selectRows(
   const listKept = (rows: ParsedRow[]): SourceRow[] =>
     rows.filter((row): row is SourceRow => !isSkipped(row));
   const screenedRows = parsedRows.map((row) =>
-    isSkipped(row) ? row : screenRow(row, isOperatorData),
+    isSkipped(row) ? row : validateRow(row, isOperatorData),
   );
   const playableRows = listKept(screenedRows);
   const finalRows = isOperatorData ? playableRows : skipRedundantRows(combineNines(playableRows));

@@ -1,6 +1,6 @@
 import type { BookingMethod, Course } from '../../contract/course.ts';
 import type { Credit } from '../../contract/credit.ts';
-import type { Position } from '../geometry.ts';
+import type { Position } from '../../geometry.ts';
 
 export type SkipReason =
   | 'invalid'

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import type { Position } from '../geometry.ts';
+import type { Position } from '../../geometry.ts';
 import { ImportError } from '../importError.ts';
 import { readInputText, resolveInputPath } from '../inputFile.ts';
 

@@ -2,19 +2,19 @@ import type pg from 'pg';
 import { replacePlaces, type PlaceCounts } from '../../db/placeWrites.ts';
 import { lockCatalogue, placesSourceName, saveSource } from '../../db/sources.ts';
 import { withTransaction } from '../../db/transaction.ts';
-import { geonamesCredit } from '../credits.ts';
+import { geoNamesCredit } from '../credits.ts';
+import { disambiguatePlaces } from './disambiguatePlaces.ts';
 import type { Gazetteer } from './geonames.ts';
-import { distinguishNamesakes } from './namesakes.ts';
 import { addPostalLocalities } from './postalLocalities.ts';
 import { buildTownPlaces } from './towns.ts';
 
 /** Replaces the stored places with those of `gazetteer`, in one transaction. */
 export async function importPlaces(pool: pg.Pool, gazetteer: Gazetteer): Promise<PlaceCounts> {
   const townPlaces = buildTownPlaces(gazetteer.towns, gazetteer.divisionNames);
-  const places = distinguishNamesakes(addPostalLocalities(townPlaces, gazetteer.postalRows));
+  const places = disambiguatePlaces(addPostalLocalities(townPlaces, gazetteer.postalRows));
   return withTransaction(pool, async (db) => {
     await lockCatalogue(db);
-    await saveSource(db, { name: placesSourceName, credit: geonamesCredit });
+    await saveSource(db, { name: placesSourceName, credit: geoNamesCredit });
     return replacePlaces(db, places);
   });
 }

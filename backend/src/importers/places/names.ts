@@ -1,4 +1,6 @@
-import { getCountryName } from '../../db/countries.ts';
+import { listDistinct } from '../../collections.ts';
+import { getCountryName } from '../../countries.ts';
+import { memoize } from '../../memoize.ts';
 import type { GeoNamesTown } from './geonames.ts';
 
 const divisionWords =
@@ -57,20 +59,13 @@ export function listSpellings(name: string): string[] {
   });
 }
 
-const countryNamesByCode = new Map<string, string>();
-
 /** The code, the English name and the name in the country's main language. */
-export function getCountryNames(countryCode: string): string {
-  let names = countryNamesByCode.get(countryCode);
-  if (names === undefined) {
-    const { language } = new Intl.Locale('und', { region: countryCode }).maximize();
-    const localName = new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(countryCode);
-    const alias = countryAliases[countryCode];
-    names = [...new Set([countryCode, getCountryName(countryCode), alias, localName])].join(' ');
-    countryNamesByCode.set(countryCode, names);
-  }
-  return names;
-}
+export const getCountryNames = memoize((countryCode: string): string => {
+  const { language } = new Intl.Locale('und', { region: countryCode }).maximize();
+  const localName = new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(countryCode);
+  const names = [countryCode, getCountryName(countryCode), countryAliases[countryCode], localName];
+  return listDistinct(names).join(' ');
+});
 
 /** The postal abbreviation where GeoNames uses it as the code ("AZ"), else initials ("NSW"). */
 export function getRegionAbbreviation(code: string, name: string): string {

@@ -1,6 +1,6 @@
-import { groupBy, listDistinct } from '../collections.ts';
-import { createSpatialIndex, getDistanceKm } from '../geometry.ts';
-import { foldName } from '../text.ts';
+import { groupBy, listDistinct } from '../../collections.ts';
+import { createSpatialIndex, getDistanceKm } from '../../geometry.ts';
+import { foldName } from '../../text.ts';
 import { findLandTimezone } from '../timezones.ts';
 import type { PostalRow } from './geonames.ts';
 import { getCountryNames, listSpellings } from './names.ts';

@@ -1,6 +1,6 @@
+import { groupBy } from '../../collections.ts';
 import type { ImportedPlace } from '../../db/placeWrites.ts';
-import { groupBy } from '../collections.ts';
-import { foldName } from '../text.ts';
+import { foldName } from '../../text.ts';
 import type { GeoNamesTown } from './geonames.ts';
 import {
   getCountryNames,
@@ -10,7 +10,7 @@ import {
   removeDivisionWords,
 } from './names.ts';
 
-/** A place, with the narrower region that tells it from a namesake. */
+/** A place, with the narrower region that distinguishes it from another of the same name. */
 export interface DraftPlace extends ImportedPlace {
   subregion: string;
 }

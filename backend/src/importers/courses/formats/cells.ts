@@ -1,5 +1,6 @@
+import type { Position } from '../../../geometry.ts';
+import { decimalPattern } from '../../../text.ts';
 import type { CsvRow } from '../../csv.ts';
-import type { Position } from '../../geometry.ts';
 import { ImportError } from '../../importError.ts';
 import { skipRow, type ParsedRow, type SourceRow } from '../types.ts';
 
@@ -11,7 +12,7 @@ export const coordinateColumns = {
 /** No number in a course file reaches 1,000, so a comma is always the decimal mark. */
 export function parseDecimal(text: string): number | undefined {
   const decimal = text.normalize('NFKC').replace('−', '-').replace(',', '.').replace(/\s*°$/, '');
-  return /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(decimal) ? Number(decimal) : undefined;
+  return decimalPattern.test(decimal) ? Number(decimal) : undefined;
 }
 
 function parseCoordinate(name: string, text: string, limit: number): number {

@@ -1,4 +1,4 @@
-import { getDistanceKm, type Position } from '../../geometry.ts';
+import { getDistanceKm, type Position } from '../../../geometry.ts';
 
 export interface Extent extends Position {
   /** The area of the bounding box. Undefined for a point. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { openstreetmapCredit } from '../../credits.ts';
-import type { Position } from '../../geometry.ts';
+import type { Position } from '../../../geometry.ts';
+import { openStreetMapCredit } from '../../credits.ts';
 import { ImportError } from '../../importError.ts';
 import { assertRowCount } from '../../inputFile.ts';
 import { skipRow, type CourseFile, type ParsedRow } from '../types.ts';
@@ -107,11 +107,11 @@ export function parseCourseJson(text: string): CourseFile {
     // Overpass reports a timeout with status 200 and a partial list.
     if (remark?.includes('error')) throw new ImportError(`Overpass failed: ${remark}`);
     const rows = elements.flatMap(convertElement);
-    return { format: 'Overpass JSON', credit: openstreetmapCredit, rows, warnings: [] };
+    return { format: 'Overpass JSON', credit: openStreetMapCredit, rows, warnings: [] };
   }
   const rows = (type === 'Feature' ? [json] : features)?.map(convertFeature);
   if (!rows)
     throw new ImportError('The JSON has neither GeoJSON "features" nor Overpass "elements".');
   const isOsm = /openstreetmap|"(golf_course|osm_id)"/i.test(text) || rows.some((row) => row.key);
-  return { format: 'GeoJSON', credit: isOsm ? openstreetmapCredit : null, rows, warnings: [] };
+  return { format: 'GeoJSON', credit: isOsm ? openStreetMapCredit : null, rows, warnings: [] };
 }

@@ -1,6 +1,6 @@
+import { groupBy } from '../../../collections.ts';
 import type { Course } from '../../../contract/course.ts';
-import { groupBy } from '../../collections.ts';
-import { opengolfapiCredit } from '../../credits.ts';
+import { openGolfApiCredit } from '../../credits.ts';
 import { parseCsvTable } from '../../csv.ts';
 import type { CourseFile } from '../types.ts';
 import { convertCsvRows, coordinateColumns, parseDecimal, parsePosition } from './cells.ts';
@@ -95,5 +95,5 @@ export function parseOpenGolfApiCsv(text: string): CourseFile {
     par: parseDecimal(cells.par),
     access: parseAccess(cells.type),
   }));
-  return { format: 'OpenGolfAPI CSV', credit: opengolfapiCredit, rows, warnings: [] };
+  return { format: 'OpenGolfAPI CSV', credit: openGolfApiCredit, rows, warnings: [] };
 }

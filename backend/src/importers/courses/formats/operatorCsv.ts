@@ -1,11 +1,12 @@
 import { getAllCountries } from 'countries-and-timezones';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
-import { bookingMethodSchema, type BookingMethod } from '../../../contract/course.ts';
-import { groupBy } from '../../collections.ts';
+import { groupBy } from '../../../collections.ts';
+import { bookingMethodSchema, holeCounts, type BookingMethod } from '../../../contract/course.ts';
+import { cleanText, foldName } from '../../../text.ts';
 import { parseCsvTable } from '../../csv.ts';
 import { ImportError } from '../../importError.ts';
-import { cleanText, foldName } from '../../text.ts';
+import { isValidPar, parRange } from '../layout.ts';
 import { skipRow, type CourseFile, type ParsedRow, type SourceRow } from '../types.ts';
 import { convertCsvRows, coordinateColumns, parseDecimal, parsePosition } from './cells.ts';
 
@@ -47,7 +48,7 @@ const countryCodes = new Map<string, string>(
     [foldName(name), id],
   ]),
 ).set('xk', 'XK');
-/** What people type in place of an empty cell. */
+/** Placeholders that mean an empty cell. */
 const noValuePattern = /^(#?n\/a|null|[-–—])$/i;
 
 function parseChoice<Value extends string>(
@@ -56,10 +57,10 @@ function parseChoice<Value extends string>(
   spellings: Record<Value, string[]>,
 ): Value | undefined {
   if (text === '') return undefined;
-  const compact = (spelling: string): string => foldName(spelling).replaceAll(' ', '');
+  const foldSpelling = (spelling: string): string => foldName(spelling).replaceAll(' ', '');
   const values = Object.keys(spellings) as Value[];
   const match = values.find((value) =>
-    [value, ...spellings[value]].some((spelling) => compact(spelling) === compact(text)),
+    [value, ...spellings[value]].some((spelling) => foldSpelling(spelling) === foldSpelling(text)),
   );
   if (match) return match;
   throw new ImportError(`${column} "${text}" is not one of ${values.join(', ')}`);
@@ -67,15 +68,17 @@ function parseChoice<Value extends string>(
 
 function parseHoles(text: string): number | undefined {
   const holes = parseDecimal(text);
-  if (text === '' || [9, 18, 27, 36].includes(holes ?? 0)) return holes;
-  throw new ImportError(`holes "${text}" is not one of 9, 18, 27, 36`);
+  if (text === '' || holeCounts.some((count) => count === holes)) return holes;
+  throw new ImportError(`holes "${text}" is not one of ${holeCounts.join(', ')}`);
 }
 
 function parsePar(text: string): number | undefined {
   if (text === '') return undefined;
   const par = parseDecimal(text) ?? NaN;
-  if (Number.isInteger(par) && par >= 18 && par <= 150) return par;
-  throw new ImportError(`par "${text}" is not a whole number from 18 to 150`);
+  if (isValidPar(par)) return par;
+  throw new ImportError(
+    `par "${text}" is not a whole number from ${parRange.min} to ${parRange.max}`,
+  );
 }
 
 function parseCountryCode(text: string): string | undefined {

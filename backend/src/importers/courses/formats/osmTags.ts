@@ -1,5 +1,5 @@
 import type { Course } from '../../../contract/course.ts';
-import { foldName } from '../../text.ts';
+import { foldName } from '../../../text.ts';
 import { findLayoutInText } from '../layout.ts';
 import { skipRow, type ParsedRow, type RowOrigin, type SkipReason } from '../types.ts';
 import type { Extent } from './extent.ts';

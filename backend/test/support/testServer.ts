@@ -1,39 +1,10 @@
-import { DateTime } from 'luxon';
 import { pino } from 'pino';
 import request from 'supertest';
-import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
-import { parseConfig } from '../../../src/config.ts';
-import { feedAdapter } from '../../../src/providers/adapters/feed.ts';
-import { startServer } from '../../../src/server.ts';
-import { createTestDatabase } from '../database.ts';
-
-export const today = '2027-06-10';
-
-export function getDate(daysFromToday) {
-  return DateTime.fromISO(today).plus({ days: daysFromToday }).toISODate();
-}
-
-/** Starts at noon UTC on `TODAY` and moves only when told to. */
-export function createTestClock() {
-  let timeMs = Date.parse(`${today}T12:00:00Z`);
-  return {
-    getNow: () => new Date(timeMs),
-    advanceSeconds: (seconds) => (timeMs += seconds * 1000),
-  };
-}
-
-/** One database for the test file, without courses at the start of each test. */
-export function useTestDatabase() {
-  const database = {};
-  beforeAll(async () => {
-    Object.assign(database, await createTestDatabase());
-  });
-  beforeEach(async () => {
-    await database.pool.query('DELETE FROM courses');
-  });
-  afterAll(() => database.drop());
-  return database;
-}
+import { onTestFinished } from 'vitest';
+import { parseConfig } from '../../src/config.ts';
+import { feedAdapter } from '../../src/providers/adapters/feed.ts';
+import { startServer } from '../../src/server.ts';
+import { createTestClock, today } from './clock.ts';
 
 export function createApiClient(port) {
   // A supertest request is sent on `then`, so `get` must be async for an unawaited call to start.

@@ -1,3 +1,6 @@
+/** A plain decimal number. Unlike `Number`, it does not accept "", "0x10" or "Infinity". */
+export const decimalPattern = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
+
 const letterFolds: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -18,7 +21,7 @@ export function cleanText(text: string): string {
     .trim();
 }
 
-/** Lower-case words without accents or punctuation, for comparing names during an import. */
+/** Lower-case words without accents or punctuation, for comparing names. */
 export function foldName(name: string): string {
   return name
     .toLowerCase()

@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
 import { createApiClient } from './testServer.ts';
 
-const backendDirectory = fileURLToPath(new URL('../../..', import.meta.url));
+const backendDirectory = fileURLToPath(new URL('../..', import.meta.url));
 
 function spawnEntry(entryArguments, environment) {
   const child = spawn(process.execPath, ['--import', 'tsx', ...entryArguments], {

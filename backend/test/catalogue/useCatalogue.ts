@@ -1,24 +1,14 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, beforeEach } from 'vitest';
+import { createMigratedDatabase } from '../../dev/temporaryDatabase.ts';
 import { getCourse } from '../../src/db/courses.ts';
 import { parseCourseFile } from '../../src/importers/courses/formats/parseCourseFile.ts';
 import { importCourses } from '../../src/importers/courses/importCourses.ts';
 import { readGazetteer } from '../../src/importers/places/geonames.ts';
 import { importPlaces } from '../../src/importers/places/importPlaces.ts';
-import { createTestDatabase } from '../support/database.ts';
 import { writeGazetteer } from './gazetteer.ts';
-
-/** Writes `files` to a directory that is removed when the test ends. */
-export async function createDirectory(files = {}) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'teeward-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  for (const [name, content] of Object.entries(files)) {
-    await writeFile(path.join(directory, name), content);
-  }
-  return directory;
-}
 
 /** A database with the fixture gazetteer, whose courses are deleted before each test. */
 export function useCatalogue() {
@@ -37,7 +27,7 @@ export function useCatalogue() {
   };
 
   beforeAll(async () => {
-    database = await createTestDatabase();
+    database = await createMigratedDatabase();
     Object.assign(catalogue, { pool: database.pool, url: database.url });
     const directory = await mkdtemp(path.join(tmpdir(), 'teeward-'));
     await writeGazetteer(directory);
@@ -49,26 +39,4 @@ export function useCatalogue() {
   });
   afterAll(() => database.drop());
   return catalogue;
-}
-
-/** An Overpass reply. A course is `{id?, lat?, lng?, ...tags}`, near Málaga by default. */
-export function buildOverpassJson(courses) {
-  const elements = courses.map(({ id, lat = 36.7, lng = -4.5, ...tags }, index) => ({
-    type: 'way',
-    id: id ?? index + 1,
-    center: { lat, lon: lng },
-    tags: { leisure: 'golf_course', ...tags },
-  }));
-  return JSON.stringify({ elements });
-}
-
-/** An OpenGolfAPI export. A course is near Scottsdale by default. */
-export function buildOpenGolfApiCsv(courses) {
-  const columns =
-    'id,name,latitude,longitude,state,city,type,holes,par,phone,website,address,total_yardage,osm_id';
-  const lines = courses.map((course, index) => {
-    const row = { id: `row-${index}`, latitude: 33.5, longitude: -111.9, state: 'AZ', ...course };
-    return columns.split(',').map((column) => `"${row[column] ?? ''}"`);
-  });
-  return [columns, ...lines].join('\n');
 }

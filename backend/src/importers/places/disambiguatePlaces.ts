@@ -1,5 +1,5 @@
-import { groupBy } from '../collections.ts';
-import { createSpatialIndex } from '../geometry.ts';
+import { groupBy } from '../../collections.ts';
+import { createSpatialIndex } from '../../geometry.ts';
 import type { DraftPlace } from './towns.ts';
 
 /** Groups of places that a list of suggestions would show identically. */
@@ -10,7 +10,7 @@ function groupByLabel(places: DraftPlace[]): DraftPlace[][] {
   return [...groups.values()];
 }
 
-function listNamesakes(places: DraftPlace[]): DraftPlace[] {
+function listAmbiguousPlaces(places: DraftPlace[]): DraftPlace[] {
   return groupByLabel(places).flatMap((group) => (group.length > 1 ? group : []));
 }
 
@@ -20,22 +20,22 @@ function prependRegion(place: DraftPlace, name = ''): void {
 }
 
 /**
- * Narrows the region of namesakes, first by the subregion and then by the nearest other town.
+ * Narrows the region of places with the same label, first by the subregion and then by the nearest other town.
  * Places that still look the same are one place listed twice, and the most populous is kept.
  */
-export function distinguishNamesakes(places: DraftPlace[]): DraftPlace[] {
-  const namesakes = listNamesakes(places);
-  for (const place of namesakes) prependRegion(place, place.subregion);
+export function disambiguatePlaces(places: DraftPlace[]): DraftPlace[] {
+  const ambiguousPlaces = listAmbiguousPlaces(places);
+  for (const place of ambiguousPlaces) prependRegion(place, place.subregion);
 
   const towns = places.filter((place) => place.courseProvince !== null);
   const findNearbyTowns = createSpatialIndex(towns, (town) => town);
-  for (const place of listNamesakes(namesakes)) {
+  for (const place of listAmbiguousPlaces(ambiguousPlaces)) {
     const [town] = findNearbyTowns(place, { limit: 1, filter: ({ name }) => name !== place.name });
     prependRegion(place, town?.name);
   }
 
   const duplicates = new Set(
-    groupByLabel(namesakes).flatMap((group) =>
+    groupByLabel(ambiguousPlaces).flatMap((group) =>
       group.toSorted((a, b) => b.population - a.population).slice(1),
     ),
   );

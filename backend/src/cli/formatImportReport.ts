@@ -1,6 +1,6 @@
-import { groupBy } from '../importers/collections.ts';
+import { groupBy } from '../collections.ts';
 import type { ImportReport } from '../importers/courses/importCourses.ts';
-import { cleanText } from '../importers/text.ts';
+import { cleanText } from '../text.ts';
 
 const maxWarningCount = 20;
 

@@ -10,7 +10,7 @@ import {
 } from '../db/integrations.ts';
 import { ProviderError } from '../providers/providerError.ts';
 import type { AdapterRegistry, FetchedTeeTime } from '../providers/types.ts';
-import { printTable } from './integrationsTable.ts';
+import { printTable } from './printTable.ts';
 
 const checkTimeoutMs = 15_000;
 

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
-import { serveOnLoopback, waitUntil } from './loopback.ts';
+import { serveOnLoopback } from './loopback.ts';
+import { waitUntil } from './waitUntil.ts';
 
 export function replyWithPrice(pricePerPlayer) {
   return (response, { date }) =>
