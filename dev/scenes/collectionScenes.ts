@@ -1,5 +1,5 @@
 import { courses } from '../../mobile/test/stubApi/fixtures';
-import { swipe } from '../test/support/swipe';
+import { swipeElement } from '../browser/swipe';
 import type { Scene, SceneContext } from './scene';
 import { alerts, favorites, recentPlaces, savedPlaces } from './storedData';
 
@@ -47,7 +47,7 @@ export const collectionScenes: Scene[] = [
     path: '/places',
     storage: storedPlaces,
     isMidSwipe: true,
-    act: ({ page }) => swipe(page.getByText('Vilamoura', { exact: true }), { x: -110 }),
+    act: ({ page }) => swipeElement(page.getByText('Vilamoura', { exact: true }), { x: -110 }),
   },
   {
     name: 'places-undo',

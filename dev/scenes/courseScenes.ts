@@ -1,6 +1,6 @@
 import { courses } from '../../mobile/test/stubApi/fixtures';
+import { buildOrigin } from '../../mobile/test/support/builders';
 import { waitUntilLoaded, type Scene, type SceneContext } from './scene';
-import { marbellaOrigin } from './storedData';
 
 const golfSurRequests = {
   endpoint: '/courses/{id}/teetimes',
@@ -47,7 +47,7 @@ export const courseScenes: Scene[] = [
   },
   {
     name: 'tee-time',
-    storage: { origin: { ...marbellaOrigin, label: '', source: 'device' } },
+    storage: { origin: { ...buildOrigin(), label: '', source: 'device' } },
     phone: { locationPermission: 'granted' },
     act: (context) => openFirstTime(context),
   },

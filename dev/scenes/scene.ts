@@ -1,11 +1,11 @@
 import type { Locator, Page } from 'playwright-core';
-import { startStubApi, type StubApi } from '../../mobile/test/stubApi/startStubApi';
-import { serializeStorage } from '../../mobile/test/support/storage';
 import { createTranslate, type Language, type Translate } from '@/locales/translate';
+import { startStubApi, type StubApi } from '../../mobile/test/stubApi/startStubApi';
+import { buildOrigin } from '../../mobile/test/support/builders';
+import { serializeStorage } from '../../mobile/test/support/storage';
+import { screens, type AppOptions, type AppPage } from '../browser/openApp';
+import type { Preview } from '../browser/startPreview';
 import { defaultNowMs, type PhoneState } from '../fakes/phoneState';
-import { screens, type AppOptions, type AppPage } from '../test/support/openApp';
-import type { Preview } from '../test/support/startPreview';
-import { marbellaOrigin } from './storedData';
 
 export interface SceneContext extends AppPage {
   stubApi: StubApi;
@@ -81,7 +81,7 @@ export async function visitScene<Result>(
       languageTags: [languageTags[variant.language]],
       ...scene.phone,
     },
-    storedValues: serializeStorage({ origin: marbellaOrigin, ...scene.storage }),
+    storedValues: serializeStorage({ origin: buildOrigin(), ...scene.storage }),
   });
 
   const findControl: SceneContext['findControl'] = (name, role = 'button') =>

@@ -1,7 +1,6 @@
-import { courses, places } from '../../mobile/test/stubApi/fixtures';
-import { createCourse } from '../../mobile/test/stubApi/fixtures/courses';
+import { courses, createCourse, places } from '../../mobile/test/stubApi/fixtures';
+import { buildOrigin } from '../../mobile/test/support/builders';
 import { waitUntilLoaded, type Scene, type SceneContext } from './scene';
-import { createOrigin } from './storedData';
 
 const twoHoursLaterMs = Date.parse('2027-01-14T09:00:00+01:00');
 
@@ -60,7 +59,7 @@ export const searchScenes: Scene[] = [
   },
   {
     name: 'results-other-time-zone',
-    storage: { origin: createOrigin(places.scottsdale) },
+    storage: { origin: buildOrigin(places.scottsdale) },
     phone: {
       nowMs: Date.parse('2027-01-14T14:00:00+01:00'),
       uses24HourClock: false,
@@ -68,7 +67,7 @@ export const searchScenes: Scene[] = [
     },
   },
   { name: 'results-today-over', phone: { nowMs: Date.parse('2027-01-14T19:00:00+01:00') } },
-  { name: 'results-empty', storage: { origin: createOrigin(places.ronda) } },
+  { name: 'results-empty', storage: { origin: buildOrigin(places.ronda) } },
   {
     name: 'results-limit',
     configureApi: ({ data }) => {

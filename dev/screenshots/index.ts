@@ -1,12 +1,12 @@
 import path from 'node:path';
 import { Command } from 'commander';
 import type { Page } from 'playwright-core';
+import { exportPreview } from '../browser/exportPreview';
+import { startPreview } from '../browser/startPreview';
 import { scenes } from '../scenes';
 import { variants, visitScene } from '../scenes/scene';
 import { outputDirectory } from '../scripts/paths';
 import { runScript } from '../scripts/runScript';
-import { exportPreview } from '../test/support/exportPreview';
-import { startPreview } from '../test/support/startPreview';
 
 const screenshotDirectory = path.join(outputDirectory, 'screenshots');
 const animationDurationMs = 600;

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { launchChromium } from './launchChromium';
+import { launchChromium } from '../browser/launchChromium';
 import { mobileDirectory } from './paths';
 import { runScript } from './runScript';
 

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { minTouchSize } from '@/theme/tokens';
+import { swipeElement } from '../browser/swipe';
 import { scenes } from '../scenes';
 import { variants, visitScene } from '../scenes/scene';
 import { setUpPreview } from './support/setUpPreview';
-import { swipe } from './support/swipe';
 
 const getPreview = setUpPreview();
 
@@ -32,7 +32,7 @@ test.each([
   'plan',
   'favorites',
   'settings',
-])('every control in %s is large enough for a thumb', async (name) => {
+])('every control in %s is at least 44 pt', async (name) => {
   const smallControlLabels = await inspectScene(name, ({ page }) =>
     page.locator('[role=button], [role=radio], [role=checkbox], [role=link]').evaluateAll(
       (controls, minSize) =>
@@ -49,7 +49,7 @@ test.each([
 
 test('swiping a favourite reveals a button that removes it', async () => {
   const remainingNames = await inspectScene('favorites', async ({ page }) => {
-    await swipe(page.getByText('Club de Golf Sur'), { x: -110 });
+    await swipeElement(page.getByText('Club de Golf Sur'), { x: -110 });
     await page.getByRole('button', { name: 'Delete Club de Golf Sur' }).click();
     return page.getByTestId('course-name').allTextContents();
   });

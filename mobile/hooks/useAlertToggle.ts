@@ -1,12 +1,12 @@
 import type { Course, TeeTime } from '@/api/generated';
 import type { DatedFilters } from '@/lib/filters';
-import { addAlert, removeAlert } from '@/store/collections';
+import { addAlert, removeAlert } from '@/store/alertActions';
 import { getAlertKey, type AlertQuery } from '@/store/slices/alerts';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 interface AlertToggle {
   isOn: boolean;
-  toggle: (currentMatches: TeeTime[]) => void;
+  toggleAlert: (currentMatches: TeeTime[]) => void;
 }
 
 export function buildCourseAlertQuery(course: Course, filters: DatedFilters): AlertQuery {
@@ -19,10 +19,10 @@ export function useAlertToggle(query: AlertQuery): AlertToggle {
   const key = getAlertKey(query);
   const alert = useAppSelector((state) => state.alerts.find((item) => getAlertKey(item) === key));
 
-  function toggle(currentMatches: TeeTime[]): void {
+  function toggleAlert(currentMatches: TeeTime[]): void {
     if (alert) dispatch(removeAlert(alert));
     else void dispatch(addAlert(query, currentMatches));
   }
 
-  return { isOn: alert !== undefined, toggle };
+  return { isOn: alert !== undefined, toggleAlert };
 }

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import type { Course } from '@/api/generated';
-import { getDateInZone } from '@/lib/dates';
 import type { Filters } from '@/lib/filters';
 import type { PlanDay } from '@/lib/plan';
 import { matchCourse } from '@/lib/results';
@@ -9,11 +8,6 @@ import { selectIsDisconnected } from '@/store/selectors/results';
 import { selectNowMs } from '@/store/selectors/search';
 import { selectAvailabilityEntry } from '@/store/slices/availability';
 import { useAppSelector } from './useStore';
-
-export function useCourseToday(course: Course): string {
-  const nowMs = useAppSelector(selectNowMs);
-  return useMemo(() => getDateInZone(nowMs, course.timezone), [nowMs, course.timezone]);
-}
 
 /** Matches one course against `filters` on each of `dates`, from what has been loaded. */
 export function useCourseDays(course: Course, dates: string[], filters: Filters): PlanDay[] {

@@ -1,14 +1,13 @@
-import { useIsFocused, useRouter } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { chooseDeviceOrigin } from '@/store/locating';
-import { selectLocationProblem } from '@/store/selectors/search';
 import type { LocationProblem } from '@/store/slices/search';
-import { useAppDispatch, useAppSelector } from './useStore';
+import { useAppDispatch } from './useStore';
 
 interface DeviceLocation {
   isLocating: boolean;
   /** `onDone` is not called if the golfer has left the screen meanwhile. */
-  locate: (onDone: (problem: LocationProblem | null) => void) => void;
+  locateDevice: (onDone: (problem: LocationProblem | null) => void) => void;
 }
 
 export function useDeviceLocation(): DeviceLocation {
@@ -24,7 +23,7 @@ export function useDeviceLocation(): DeviceLocation {
     };
   }, [isFocused]);
 
-  function locate(onDone: (problem: LocationProblem | null) => void): void {
+  function locateDevice(onDone: (problem: LocationProblem | null) => void): void {
     setIsLocating(true);
     void dispatch(chooseDeviceOrigin()).then((problem) => {
       setIsLocating(false);
@@ -32,19 +31,5 @@ export function useDeviceLocation(): DeviceLocation {
     });
   }
 
-  return { isLocating, locate };
-}
-
-/** Opens the Place Picker, once per run of the app, if the phone could not be located at launch. */
-export function usePlacePickerFallback(): void {
-  const router = useRouter();
-  const isFocused = useIsFocused();
-  const problem = useAppSelector(selectLocationProblem);
-  const hasOpenedRef = useRef(false);
-
-  useEffect(() => {
-    if (!problem || !isFocused || hasOpenedRef.current) return;
-    hasOpenedRef.current = true;
-    router.push({ pathname: '/places', params: { problem } });
-  }, [problem, isFocused, router]);
+  return { isLocating, locateDevice };
 }

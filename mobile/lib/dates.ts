@@ -60,7 +60,7 @@ export function listSearchDates(today: string): string[] {
   return listDates(today, maxDaysAhead + 1, today);
 }
 
-/** Moves `date` into the searchable range. Null means today. */
+/** Clamps `date` to the searchable range. Null means today. */
 export function clampSearchDate(date: string | null, today: string): string {
   if (date === null || date < today) return today;
   const lastDate = getLastSearchDate(today);

@@ -1,18 +1,11 @@
 import type { Course, TeeTime } from '@/api/generated';
 import { addDays } from './dates';
 import { fullDayWindow, type Filters } from './filters';
-import { buildBookingUrl, buildCourseLink } from './links';
+import { joinText } from './joinText';
 import type { Localization } from './localization';
 import type { Origin } from './origin';
 import { getPrice, type RoundPrice } from './prices';
 import { getFullRoundHoles, getLocalDate, getLocalTime } from './slots';
-
-type OptionalText = string | null | undefined | false;
-
-/** Joins the parts that are present, so that a missing field leaves no stray separator. */
-export function joinText(parts: OptionalText[], separator = ' · '): string {
-  return parts.filter(Boolean).join(separator);
-}
 
 export function describeOrigin(origin: Origin, { t }: Localization): string {
   return origin.source === 'device' ? t('common.currentLocation') : origin.label;
@@ -93,33 +86,6 @@ export function describeStart(
     formatTime(getLocalTime(teeTime)),
     formatTimeZone(course.timezone, date),
   ]);
-}
-
-/** Plain text for a recipient who does not have the app. */
-export function buildTeeTimeMessage(
-  teeTime: TeeTime,
-  course: Course,
-  players: number,
-  localization: Localization,
-): string {
-  const bookingRoute = buildBookingUrl(teeTime, players) ?? course.website ?? course.phone;
-  return joinText(
-    [
-      joinText(
-        [localization.t('share.golfAt', { course: course.name }), course.municipality],
-        ', ',
-      ),
-      describeStart(teeTime, course, localization),
-      describeOffer(teeTime, players, localization),
-      bookingRoute && localization.t('share.book', { bookingRoute }),
-    ],
-    '\n',
-  );
-}
-
-export function buildCourseMessage(course: Course, { t }: Localization): string {
-  const appLink = t('share.openInApp', { link: buildCourseLink(course.id) });
-  return joinText([course.name, describeTown(course), course.phone, course.website, appLink], '\n');
 }
 
 export function describeCourseTags(course: Course, { t }: Localization): string[] {

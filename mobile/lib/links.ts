@@ -1,5 +1,4 @@
 import type { BookingMethod, Course, TeeTime } from '@/api/generated';
-import type { Slot } from './slots';
 
 /** Returns null for anything but an http(s) URL, since link text comes from third parties. */
 export function parseWebUrl(text: string): URL | null {
@@ -37,23 +36,4 @@ export function listBookingMethods(course: Course): BookingMethod[] {
     (method) => method.kind !== 'online' || parseWebUrl(method.value),
   );
   return methods.length > 0 ? methods : [{ kind: 'walkIn', value: course.address }];
-}
-
-export function buildCoursePath(courseId: string, date?: string): `/course/${string}` {
-  return `/course/${encodeURIComponent(courseId)}${date ? `?date=${date}` : ''}`;
-}
-
-export function buildCourseLink(courseId: string): string {
-  return `teeward:/${buildCoursePath(courseId)}`;
-}
-
-export function buildTeeTimePath(slot: Slot, players: number): `/tee-time?${string}` {
-  const query = new URLSearchParams({
-    courseId: slot.courseId,
-    startsAt: slot.startsAt,
-    holes: String(slot.holes),
-    players: String(players),
-    ...(slot.sideName ? { sideName: slot.sideName } : {}),
-  });
-  return `/tee-time?${query.toString()}`;
 }

@@ -1,18 +1,18 @@
 import * as fc from 'fast-check';
-import { courses, type Slot } from '@/test/stubApi/fixtures';
+import { courses, type SlotRow } from '@/test/stubApi/fixtures';
 import { filtersArbitrary, slotsArbitrary } from '@/test/support/arbitraries';
 import { buildFilters, buildTeeTimes, minuteMs, nowMs, tomorrow } from '@/test/support/builders';
 import type { DatedFilters } from './filters';
 import { findMatchingTeeTimes } from './matching';
 import { getLocalTime } from './slots';
 
-function listMatchingTimes(slots: Slot[], changes: Partial<DatedFilters> = {}, atMs = nowMs) {
+function listMatchingTimes(slots: SlotRow[], changes: Partial<DatedFilters> = {}, atMs = nowMs) {
   const filters = buildFilters(changes);
   const teeTimes = buildTeeTimes(slots, courses.golfSur, filters.date);
   return findMatchingTeeTimes(teeTimes, courses.golfSur, filters, atMs).map(getLocalTime);
 }
 
-function buildOpenSlots(...times: string[]): Slot[] {
+function buildOpenSlots(...times: string[]): SlotRow[] {
   return times.map((time) => [time, 50, 4]);
 }
 
@@ -33,13 +33,13 @@ test.each([
   [3, []],
   [4, ['09:00']],
 ])('a slot with 4 open that sells only to 2 or 4: a party of %d gets %j', (players, expected) => {
-  const slots: Slot[] = [['09:00', 50, 4, { allowedPlayerCounts: [2, 4] }]];
+  const slots: SlotRow[] = [['09:00', 50, 4, { allowedPlayerCounts: [2, 4] }]];
 
   expect(listMatchingTimes(slots, { players })).toEqual(expected);
 });
 
 test('a listed party size does not match when fewer spots are open', () => {
-  const slots: Slot[] = [['09:00', 50, 2, { allowedPlayerCounts: [2, 4] }]];
+  const slots: SlotRow[] = [['09:00', 50, 2, { allowedPlayerCounts: [2, 4] }]];
 
   expect(listMatchingTimes(slots, { players: 4 })).toEqual([]);
 });
@@ -67,7 +67,7 @@ test("the window is in the course's local time", () => {
 });
 
 test('a maximum price keeps equal prices, unknown prices and other currencies', () => {
-  const slots: Slot[] = [
+  const slots: SlotRow[] = [
     ['08:00', 60, 4],
     ['09:00', 60.5, 4],
     ['10:00', null, 4],
@@ -80,13 +80,15 @@ test('a maximum price keeps equal prices, unknown prices and other currencies', 
 });
 
 test('the daylight filter keeps a late 9 holes and drops a late 18', () => {
-  const slots: Slot[] = [...buildOpenSlots('13:00', '15:00'), ['15:10', 30, 4, { holes: 9 }]];
+  const slots: SlotRow[] = [...buildOpenSlots('13:00', '15:00'), ['15:10', 30, 4, { holes: 9 }]];
 
   expect(listMatchingTimes(slots, { daylightOnly: true })).toEqual(['13:00', '15:10']);
 });
 
 describe('for any tee sheet, filters and time of day', () => {
-  const instantArbitrary = fc.integer({ min: -120, max: 600 }).map((n) => nowMs + n * minuteMs);
+  const instantArbitrary = fc
+    .integer({ min: -120, max: 600 })
+    .map((minuteCount) => nowMs + minuteCount * minuteMs);
 
   test('the matches are exactly the tee times that satisfy every rule', () => {
     fc.assert(

@@ -43,7 +43,7 @@ test.each([
   expect(explanation).toEqual({ reason: 'noOpenTimes', change });
 });
 
-test('any offered change of filters yields the number of starts that it promises', () => {
+test('any offered change of filters yields the number of starts that it states', () => {
   fc.assert(
     fc.property(slotsArbitrary, filtersArbitrary, (slots, filters) => {
       const teeTimes = buildTeeTimes(slots);

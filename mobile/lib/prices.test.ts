@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
-import type { Slot } from '@/test/stubApi/fixtures';
+import type { SlotRow } from '@/test/stubApi/fixtures';
 import { buildItem, buildTeeTimes } from '@/test/support/builders';
 import { findCheapestDate } from './plan';
 import { findLowestPrice, listPriceLimits } from './prices';
 
-function buildRound(price: number | null, holes = 18): Slot {
+function buildRound(price: number | null, holes = 18): SlotRow {
   return ['09:00', price, 4, { holes }];
 }
 

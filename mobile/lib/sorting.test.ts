@@ -136,7 +136,9 @@ describe('for any results', () => {
       fc.property(itemsArbitrary, (items) => {
         const prices = sortResults(items, 'price').flatMap((item) => item.lowestPrice ?? []);
 
-        expectAscending(prices.filter((price) => price.holes === holes).map((p) => p.amount));
+        expectAscending(
+          prices.filter((price) => price.holes === holes).map(({ amount }) => amount),
+        );
       }),
     );
   });

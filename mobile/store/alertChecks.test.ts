@@ -10,8 +10,8 @@ import {
 } from '@/test/support/builders';
 import { createIdleStore } from '@/test/support/startStore';
 import { readStoredValue, serializeStorage } from '@/test/support/storage';
+import { removeAlert } from './alertActions';
 import { checkAlerts } from './alertChecks';
-import { removeAlert } from './collections';
 
 const { golfSur, providerDown, scottsdale } = courses;
 const courseAlert = buildCourseAlert(golfSur);

@@ -1,9 +1,10 @@
 import type { Course, TeeTime } from '@/api/generated';
 import { isFresh } from '@/lib/availability';
-import { describeOffer, describeStart, joinText } from '@/lib/descriptions';
-import { buildTeeTimePath } from '@/lib/links';
+import { describeOffer, describeStart } from '@/lib/descriptions';
+import { joinText } from '@/lib/joinText';
 import { findMatchingTeeTimes } from '@/lib/matching';
 import { listLiveCourseIds } from '@/lib/results';
+import { buildTeeTimePath } from '@/lib/routes';
 import { getSearchArea } from '@/lib/searchArea';
 import { getSlotKey, getStartMs, pickDistinctStarts } from '@/lib/slots';
 import { loadSheets, priorities } from './availabilityLoads';

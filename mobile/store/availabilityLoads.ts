@@ -14,7 +14,7 @@ import type { AppThunk } from './types';
 /** The lowest `maxAgeSeconds` that the server accepts. */
 const recheckMaxAgeSeconds = 15;
 
-/** What the golfer has just opened goes ahead of the rest of a search. */
+/** A request with a higher priority leaves the tee time queue first. */
 export const priorities = { background: 0, search: 1, openedScreen: 2 };
 
 export interface SheetsLoad {
@@ -96,7 +96,7 @@ export function loadSheets(load: SheetsLoad): AppThunk {
   };
 }
 
-/** Takes whatever the server has cached for a date, without waiting for a provider. */
+/** Reads what the server has cached for a date, without waiting for a provider. */
 export function loadCachedSheet(courseId: string, date: string, signal: AbortSignal): AppThunk {
   return async (dispatch, _getState, { services }) => {
     if (dispatch(listStaleCourseIds([courseId], date)).length === 0) return;

@@ -1,9 +1,10 @@
 import type { BookingMethod, Course, TeeTime } from '@/api/generated';
 import { describeAddress } from '@/lib/addresses';
 import { estimateFinishMs } from '@/lib/daylight';
-import { buildCourseMessage, buildTeeTimeMessage, joinText } from '@/lib/descriptions';
+import { joinText } from '@/lib/joinText';
 import { buildEmailUrl, buildPhoneUrl, parseWebUrl } from '@/lib/links';
 import type { Localization } from '@/lib/localization';
+import { buildCourseMessage, buildTeeTimeMessage } from '@/lib/shareMessages';
 import { getStartMs } from '@/lib/slots';
 import type { MessageKey } from '@/locales/translate';
 import type { Services } from '@/services/types';
@@ -12,7 +13,7 @@ import { noticeShown } from './slices/notices';
 import type { AppThunk } from './types';
 
 /** Passes control to another app, and shows a notice if the phone refuses. */
-function handOff(
+function openOtherApp(
   failureKey: MessageKey,
   open: (services: Services, localization: Localization) => Promise<void>,
 ): AppThunk {
@@ -26,7 +27,7 @@ function handOff(
 }
 
 export function openWebPage(link: string): AppThunk {
-  return handOff('notices.linkFailed', ({ links }) => {
+  return openOtherApp('notices.linkFailed', ({ links }) => {
     const url = parseWebUrl(link);
     if (!url) throw new TypeError('link is not an http(s) URL');
     return links.openInBrowser(url.href);
@@ -34,7 +35,7 @@ export function openWebPage(link: string): AppThunk {
 }
 
 export function openDirections({ name, lat, lng }: Course): AppThunk {
-  return handOff('notices.directionsFailed', ({ links }) =>
+  return openOtherApp('notices.directionsFailed', ({ links }) =>
     links.openDirections({ name, lat, lng }),
   );
 }
@@ -44,11 +45,11 @@ export function openBookingMethod({ kind, value }: BookingMethod, course: Course
     case 'online':
       return openWebPage(value);
     case 'phone':
-      return handOff('notices.callFailed', ({ links }) =>
+      return openOtherApp('notices.callFailed', ({ links }) =>
         links.openInSystemApp(buildPhoneUrl(value)),
       );
     case 'email':
-      return handOff('notices.emailFailed', ({ links }) =>
+      return openOtherApp('notices.emailFailed', ({ links }) =>
         links.openInSystemApp(buildEmailUrl(value)),
       );
     case 'walkIn':
@@ -57,23 +58,23 @@ export function openBookingMethod({ kind, value }: BookingMethod, course: Course
 }
 
 export function openSystemSettings(): AppThunk {
-  return handOff('notices.linkFailed', ({ links }) => links.openSystemSettings());
+  return openOtherApp('notices.linkFailed', ({ links }) => links.openSystemSettings());
 }
 
 export function shareCourse(course: Course): AppThunk {
-  return handOff('notices.shareFailed', (services, localization) =>
+  return openOtherApp('notices.shareFailed', (services, localization) =>
     services.shareText(buildCourseMessage(course, localization)),
   );
 }
 
 export function shareTeeTime(teeTime: TeeTime, course: Course, players: number): AppThunk {
-  return handOff('notices.shareFailed', (services, localization) =>
+  return openOtherApp('notices.shareFailed', (services, localization) =>
     services.shareText(buildTeeTimeMessage(teeTime, course, players, localization)),
   );
 }
 
 export function addTeeTimeToCalendar(teeTime: TeeTime, course: Course, players: number): AppThunk {
-  return handOff('notices.calendarFailed', (services, localization) =>
+  return openOtherApp('notices.calendarFailed', (services, localization) =>
     services.addCalendarEvent({
       title: localization.t('share.golfAt', { course: course.name }),
       startsAt: new Date(getStartMs(teeTime)),

@@ -27,7 +27,7 @@ test.each([
   ['after a tap', 'manual', (store) => void store.dispatch(chooseDeviceOrigin())],
 ])(
   'a slow position fix %s does not replace a place chosen meanwhile',
-  async (_n, source, locate) => {
+  async (_name, source, locate) => {
     let deliverPosition;
     const { store } = await startStore({
       phone: { locationPermission: 'granted' },

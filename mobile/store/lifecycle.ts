@@ -18,11 +18,14 @@ export function readDeviceSettings(): AppThunk<void> {
 function readClockEveryMinute(): AppThunk<Unsubscribe> {
   return (dispatch, _getState, { services }) => {
     let timer: ReturnType<typeof setTimeout>;
-    function tick(): void {
+    function readClockAndReschedule(): void {
       dispatch(readClock());
-      timer = setTimeout(tick, msPerMinute - (services.clock.getNowMs() % msPerMinute));
+      timer = setTimeout(
+        readClockAndReschedule,
+        msPerMinute - (services.clock.getNowMs() % msPerMinute),
+      );
     }
-    tick();
+    readClockAndReschedule();
     return () => clearTimeout(timer);
   };
 }

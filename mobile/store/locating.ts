@@ -20,7 +20,7 @@ async function findDeviceOrigin(
   }
 }
 
-/** Asks for the permission, so it must follow a tap. Resolves to the problem, if there is one. */
+/** Requests the permission, so it must follow a tap. Resolves to the problem, if there is one. */
 export function chooseDeviceOrigin(): AppThunk<Promise<LocationProblem | null>> {
   return async (dispatch, getState, { services }) => {
     const originBefore = getState().search.origin;
@@ -34,7 +34,7 @@ export function chooseDeviceOrigin(): AppThunk<Promise<LocationProblem | null>> 
   };
 }
 
-/** Updates a `device` origin without asking for the permission. */
+/** Updates a `device` origin without requesting the permission. */
 export function updateDeviceOrigin(): AppThunk {
   return async (dispatch, getState, { services }) => {
     const { origin } = getState().search;

@@ -11,7 +11,7 @@ import {
   startProductionServer,
 } from '../../../backend/bench/support/production.ts';
 import { importRealData } from '../../../backend/bench/support/realData.ts';
-import { startPreview } from '../support/startPreview';
+import { startPreview } from '../../browser/startPreview';
 
 const dataDirectory = process.env.REAL_DATA_DIRECTORY;
 const chicagoTimeZone = 'America/Chicago';

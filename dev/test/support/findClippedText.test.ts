@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { launchChromium } from '../../scripts/launchChromium';
+import { launchChromium } from '../../browser/launchChromium';
 import { findClippedText } from './findClippedText';
 
 const text = 'Campo de Golf Las Golondrinas';

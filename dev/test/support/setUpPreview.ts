@@ -1,5 +1,5 @@
 import { afterAll, beforeAll } from 'vitest';
-import { startPreview, type Preview } from './startPreview';
+import { startPreview, type Preview } from '../../browser/startPreview';
 
 /** Starts the preview for the current test file, and returns a function that gives it. */
 export function setUpPreview(): () => Preview {

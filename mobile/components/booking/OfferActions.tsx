@@ -1,49 +1,23 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Course, TeeTime } from '@/api/generated';
 import { ContactButtons } from '@/components/teeTimes/ContactActions';
 import { Button } from '@/components/ui/Button';
 import { Grid, useColumnCount } from '@/components/ui/Grid';
-import { Column, Row, SplitRow } from '@/components/ui/Stacks';
+import { Column, Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { buildBookingUrl } from '@/lib/links';
-import { getPrice } from '@/lib/prices';
 import { addTeeTimeToCalendar, openWebPage, shareTeeTime } from '@/store/handOffs';
 
-interface OfferProps {
+interface OfferActionsProps {
   offer: TeeTime;
+  course: Course;
   players: number;
 }
 
-export function OfferTotal({ offer, players }: OfferProps): ReactNode {
-  const { t, formatMoney } = useLocalization();
-  const price = getPrice(offer);
-  return (
-    <SplitRow accessible>
-      <View style={styles.breakdown}>
-        <Text variant="bodyStrong">{t(price ? 'booking.total' : 'teeTime.noPrice')}</Text>
-        <Text variant="secondary" color="textMuted">
-          {price
-            ? t('booking.breakdown', { price: formatMoney(price), count: players })
-            : t('booking.noPriceHint')}
-        </Text>
-      </View>
-      {price && (
-        <Text variant="title" color="accent">
-          {formatMoney({ ...price, amount: price.amount * players })}
-        </Text>
-      )}
-    </SplitRow>
-  );
-}
-
-export function OfferActions({
-  offer,
-  course,
-  players,
-}: OfferProps & { course: Course }): ReactNode {
+export function OfferActions({ offer, course, players }: OfferActionsProps): ReactNode {
   const dispatch = useAppDispatch();
   const { t } = useLocalization();
   const isOnline = useAppSelector((state) => state.device.isOnline);
@@ -88,7 +62,4 @@ export function OfferActions({
   );
 }
 
-const styles = StyleSheet.create({
-  breakdown: { flexShrink: 1, maxWidth: '100%' },
-  footnote: { paddingTop: 4 },
-});
+const styles = StyleSheet.create({ footnote: { paddingTop: 4 } });

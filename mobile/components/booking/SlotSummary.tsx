@@ -2,61 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Course } from '@/api/generated';
 import { DiamondRule } from '@/components/ui/DiamondRule';
-import { IconText } from '@/components/ui/IconText';
-import { Column, Row } from '@/components/ui/Stacks';
+import { Column } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
-import { useCourseDistance } from '@/hooks/useCourse';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useAppSelector } from '@/hooks/useStore';
-import { estimateFinishMs, finishesInDaylight, getDaylight, getLeaveByMs } from '@/lib/daylight';
-import { joinText } from '@/lib/descriptions';
+import { joinText } from '@/lib/joinText';
 import { getLocalDate, getLocalTime, type Slot } from '@/lib/slots';
-import { selectNowMs } from '@/store/selectors/search';
 import { spacing } from '@/theme/tokens';
 
-interface SlotProps {
+interface SlotSummaryProps {
   slot: Slot;
   course: Course;
-}
-
-function LeaveBy({ slot, course }: SlotProps): ReactNode {
-  const { t, formatInstant } = useLocalization();
-  const nowMs = useAppSelector(selectNowMs);
-  const origin = useAppSelector((state) => state.search.origin);
-  const driveSeconds = useCourseDistance(course)?.durationSeconds ?? null;
-  if (origin?.source !== 'device' || driveSeconds === null) return null;
-
-  const leaveByMs = getLeaveByMs(slot, driveSeconds);
-  const time = formatInstant(leaveByMs, origin.timezone);
-  return (
-    <IconText
-      icon="car-outline"
-      text={leaveByMs > nowMs ? t('booking.leaveBy', { time }) : t('booking.leaveNow')}
-    />
-  );
-}
-
-export function SlotTiming({ slot, course }: SlotProps): ReactNode {
-  const { t, formatInstant } = useLocalization();
-  const daylight = getDaylight(course, getLocalDate(slot));
-  const finishTime = formatInstant(estimateFinishMs(slot, course), course.timezone);
-  const darknessWarning =
-    daylight.kind === 'sunset'
-      ? t('booking.afterSunset', { time: formatInstant(daylight.sunsetMs, course.timezone) })
-      : t('booking.polarNight');
-
-  return (
-    <Row wraps gap="md" style={styles.timing}>
-      <LeaveBy slot={slot} course={course} />
-      <IconText icon="flag-outline" text={t('booking.finishAbout', { time: finishTime })} />
-      {!finishesInDaylight(slot, course, daylight) && (
-        <IconText icon="moon" color="accent" text={darknessWarning} />
-      )}
-    </Row>
-  );
-}
-
-interface SlotSummaryProps extends SlotProps {
   spotsOpen: number | undefined;
   isGone: boolean;
 }
@@ -102,5 +57,4 @@ const styles = StyleSheet.create({
   // Clears the sheet's close button.
   courseName: { paddingTop: spacing.xs, paddingHorizontal: 36 },
   goneTime: { textDecorationLine: 'line-through' },
-  timing: { justifyContent: 'center' },
 });

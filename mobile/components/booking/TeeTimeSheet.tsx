@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useCourse } from '@/hooks/useCourse';
 import { useLocalization } from '@/hooks/useLocalization';
-import { teeTimeParamsSchema } from '@/lib/routeParams';
+import { teeTimeParamsSchema } from '@/lib/routes';
 import { getSlotKey, type Slot } from '@/lib/slots';
 import { spacing } from '@/theme/tokens';
 import { SlotBooking } from './SlotBooking';
@@ -19,7 +19,7 @@ function SlotLoader({ players, ...slot }: Slot & { players: number }): ReactNode
 }
 
 export function TeeTimeSheet(): ReactNode {
-  const close = useCloseScreen();
+  const closeScreen = useCloseScreen();
   const { t } = useLocalization();
   const { data: params } = teeTimeParamsSchema.safeParse(useLocalSearchParams());
   return (
@@ -30,7 +30,12 @@ export function TeeTimeSheet(): ReactNode {
         <CoursePlaceholder problem="notFound" />
       )}
       <View style={styles.closeButton}>
-        <IconButton icon="close" color="textMuted" label={t('common.close')} onPress={close} />
+        <IconButton
+          icon="close"
+          color="textMuted"
+          label={t('common.close')}
+          onPress={closeScreen}
+        />
       </View>
     </Sheet>
   );

@@ -36,10 +36,10 @@ export function useSlotCheck(slot: Slot): SlotCheck {
     );
   }, [dispatch, courseId, date, revalidationCount, retryCount]);
 
-  function retry(): void {
+  function retryCheck(): void {
     setStatus('checking');
     setRetryCount(retryCount + 1);
   }
 
-  return { status, seenTeeTimes, currentTeeTimes, retry };
+  return { status, seenTeeTimes, currentTeeTimes, retry: retryCheck };
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import type { BookingMethod, Course } from '@/api/generated';
 import { bookingMethodIcons } from '@/components/teeTimes/bookingMethodIcons';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch } from '@/hooks/useStore';
-import { joinText } from '@/lib/descriptions';
+import { joinText } from '@/lib/joinText';
 import { getDisplayHost, listBookingMethods } from '@/lib/links';
 import { openBookingMethod } from '@/store/handOffs';
 

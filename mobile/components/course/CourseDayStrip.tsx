@@ -1,7 +1,8 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import type { Course } from '@/api/generated';
 import { DayStrip } from '@/components/teeTimes/DayStrip';
-import { useCourseDays, useCourseToday } from '@/hooks/useCourseDays';
+import { useCourseDays } from '@/hooks/useCourseDays';
+import { useCourseToday } from '@/hooks/useCourseToday';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useCachedSheetLoading } from '@/hooks/useSheetLoading';
 import { listSearchDates } from '@/lib/dates';

@@ -14,7 +14,7 @@ interface CoursePlaceholderProps {
 }
 
 export function CoursePlaceholder({ problem, onRetry }: CoursePlaceholderProps): ReactNode {
-  const close = useCloseScreen();
+  const closeScreen = useCloseScreen();
   const { t } = useLocalization();
 
   if (!problem) {
@@ -28,7 +28,7 @@ export function CoursePlaceholder({ problem, onRetry }: CoursePlaceholderProps):
     );
   }
 
-  const goBack = { title: t('common.goBack'), onPress: close };
+  const goBack = { title: t('common.goBack'), onPress: closeScreen };
   if (problem === 'notFound') {
     return (
       <StateMessage

@@ -8,7 +8,7 @@ import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useCourse } from '@/hooks/useCourse';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch } from '@/hooks/useStore';
-import { courseParamsSchema } from '@/lib/routeParams';
+import { courseParamsSchema } from '@/lib/routes';
 import { shareCourse } from '@/store/handOffs';
 import { spacing } from '@/theme/tokens';
 import { CourseDetails } from './CourseDetails';
@@ -17,7 +17,7 @@ import { FavoriteButton } from './FavoriteButton';
 
 export function CourseScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const close = useCloseScreen();
+  const closeScreen = useCloseScreen();
   const { t } = useLocalization();
   const { id, date } = courseParamsSchema.parse(useLocalSearchParams());
   const { course, problem, retry } = useCourse(id);
@@ -25,7 +25,7 @@ export function CourseScreen(): ReactNode {
   return (
     <Screen>
       <Row gap="xs" style={styles.bar}>
-        <IconButton icon="chevron-back" size={26} label={t('common.back')} onPress={close} />
+        <IconButton icon="chevron-back" size={26} label={t('common.back')} onPress={closeScreen} />
         <Fill />
         {course && (
           <>

@@ -4,7 +4,7 @@ import type { Course } from '@/api/generated';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
-import { useCourseDistance } from '@/hooks/useCourse';
+import { useCourseDistance } from '@/hooks/useCourseDistance';
 import { useLocalization } from '@/hooks/useLocalization';
 import { getDaylight } from '@/lib/daylight';
 import { spacing } from '@/theme/tokens';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import type { Course, TeeTime } from '@/api/generated';
 import { AlertButton } from '@/components/teeTimes/AlertButton';
-import { TimeZoneNote } from '@/components/teeTimes/CardAvailability';
 import { UnavailableActions } from '@/components/teeTimes/ContactActions';
 import { NoMatchActions } from '@/components/teeTimes/NoMatchActions';
 import { TeeTimeGrid, TeeTimeGridSkeleton } from '@/components/teeTimes/TeeTimeGrid';
+import { TimeZoneNote } from '@/components/teeTimes/TimeZoneNote';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
@@ -12,10 +12,11 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/hooks/useLocalization';
-import { groupByDayPart, type DayPartGroup } from '@/lib/dayParts';
 import { getDaylight } from '@/lib/daylight';
-import { describeTimeFilters, joinText } from '@/lib/descriptions';
+import { groupByDayPart, type DayPartGroup } from '@/lib/dayParts';
+import { describeTimeFilters } from '@/lib/descriptions';
 import { noTimeLimits, type DatedFilters } from '@/lib/filters';
+import { joinText } from '@/lib/joinText';
 import type { CourseMatches } from '@/lib/results';
 import { getFullRoundHoles } from '@/lib/slots';
 

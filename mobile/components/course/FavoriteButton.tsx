@@ -3,7 +3,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useServices } from '@/services/ServicesContext';
-import { addFavorite, removeFavorite } from '@/store/collections';
+import { addFavorite, removeFavorite } from '@/store/favoriteActions';
 
 export function FavoriteButton({ courseId, name }: { courseId: string; name: string }): ReactNode {
   const dispatch = useAppDispatch();
@@ -13,7 +13,7 @@ export function FavoriteButton({ courseId, name }: { courseId: string; name: str
     state.favorites.find((item) => item.courseId === courseId),
   );
 
-  function toggle(): void {
+  function toggleFavorite(): void {
     playSelectionHaptic();
     dispatch(favorite ? removeFavorite(favorite) : addFavorite(courseId, name));
   }
@@ -23,7 +23,7 @@ export function FavoriteButton({ courseId, name }: { courseId: string; name: str
       icon={favorite ? 'star' : 'star-outline'}
       size={24}
       label={t(favorite ? 'favorites.remove' : 'favorites.add', { name })}
-      onPress={toggle}
+      onPress={toggleFavorite}
     />
   );
 }

@@ -1,16 +1,18 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch } from '@/hooks/useStore';
-import { describeTimeFilters, joinText } from '@/lib/descriptions';
-import { buildCoursePath } from '@/lib/links';
+import { describeTimeFilters } from '@/lib/descriptions';
+import { joinText } from '@/lib/joinText';
 import { createManualOrigin } from '@/lib/origin';
-import { removeAlert } from '@/store/collections';
+import { buildCoursePath } from '@/lib/routes';
+import { removeAlert } from '@/store/alertActions';
 import { filtersChanged, originChosen } from '@/store/slices/search';
 import type { Alert } from '@/store/storage/schemas';
 
@@ -25,9 +27,9 @@ function AlertRow({ alert }: { alert: Alert }): ReactNode {
     target.kind === 'course'
       ? target.name
       : t('alerts.searchTitle', { place, radius: formatRadius(filters.radiusKm) });
-  const remove = (): void => dispatch(removeAlert(alert));
+  const deleteAlert = (): void => dispatch(removeAlert(alert));
 
-  function open(): void {
+  function openTarget(): void {
     if (target.kind === 'course') {
       router.navigate(buildCoursePath(target.courseId, filters.date));
       return;
@@ -38,7 +40,7 @@ function AlertRow({ alert }: { alert: Alert }): ReactNode {
   }
 
   return (
-    <SwipeToDelete name={name} onDelete={remove}>
+    <SwipeToDelete name={name} onDelete={deleteAlert}>
       <ListRow
         icon="notifications"
         title={name}
@@ -52,10 +54,10 @@ function AlertRow({ alert }: { alert: Alert }): ReactNode {
             size={20}
             color="textMuted"
             label={t('alerts.remove', { name })}
-            onPress={remove}
+            onPress={deleteAlert}
           />
         }
-        onPress={open}
+        onPress={openTarget}
       />
     </SwipeToDelete>
   );

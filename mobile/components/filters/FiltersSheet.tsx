@@ -32,7 +32,7 @@ import { TimeWindowControl } from './TimeWindowControl';
 
 export function FiltersSheet(): ReactNode {
   const dispatch = useAppDispatch();
-  const close = useCloseScreen();
+  const closeScreen = useCloseScreen();
   const { t } = useLocalization();
   const isForPlan = useLocalSearchParams().mode === 'plan';
   const settings = useAppSelector((state) => state.settings);
@@ -41,19 +41,19 @@ export function FiltersSheet(): ReactNode {
   const [draft, setDraft] = useState(search.filters);
   const [dayCount, setDayCount] = useState(search.planDayCount);
 
-  function edit(change: Partial<Filters>): void {
+  function editDraft(change: Partial<Filters>): void {
     setDraft((filters) => ({ ...filters, ...change }));
   }
 
-  function reset(): void {
+  function resetDraft(): void {
     setDraft(createDefaultFilters(settings));
     if (isForPlan) setDayCount(defaultPlanDayCount);
   }
 
-  function apply(): void {
+  function applyDraft(): void {
     dispatch(planDayCountChosen(dayCount));
     dispatch(filtersChanged(draft));
-    close();
+    closeScreen();
   }
 
   const roundSegments = [
@@ -61,18 +61,23 @@ export function FiltersSheet(): ReactNode {
     ...roundLengths.map((count) => ({ value: count, title: t('common.holes', { count }) })),
   ];
   return (
-    <Sheet footer={<Button variant="primary" title={t('filters.apply')} onPress={apply} />}>
+    <Sheet footer={<Button variant="primary" title={t('filters.apply')} onPress={applyDraft} />}>
       <TitleRow title={t('filters.title')}>
         <Row>
-          <Button variant="plain" title={t('filters.reset')} onPress={reset} />
-          <IconButton icon="close" color="textMuted" label={t('common.close')} onPress={close} />
+          <Button variant="plain" title={t('filters.reset')} onPress={resetDraft} />
+          <IconButton
+            icon="close"
+            color="textMuted"
+            label={t('common.close')}
+            onPress={closeScreen}
+          />
         </Row>
       </TitleRow>
       <Section title={t(isForPlan ? 'filters.firstDay' : 'filters.date')}>
         <DayStrip
           dates={listSearchDates(today)}
           selectedDate={clampSearchDate(draft.date, today)}
-          onSelect={(date) => edit({ date: date === today ? null : date })}
+          onSelect={(date) => editDraft({ date: date === today ? null : date })}
         />
       </Section>
       {isForPlan && (
@@ -85,8 +90,8 @@ export function FiltersSheet(): ReactNode {
           onChange={setDayCount}
         />
       )}
-      <TimeWindowControl timeFrom={draft.timeFrom} timeTo={draft.timeTo} onChange={edit} />
-      <PlayersControl players={draft.players} onChange={(players) => edit({ players })} />
+      <TimeWindowControl timeFrom={draft.timeFrom} timeTo={draft.timeTo} onChange={editDraft} />
+      <PlayersControl players={draft.players} onChange={(players) => editDraft({ players })} />
       <Section title={t('filters.courseType')}>
         <Row wraps>
           {typeFilters.map((type) => (
@@ -94,7 +99,7 @@ export function FiltersSheet(): ReactNode {
               key={type}
               title={t(`courseTypes.${type}`)}
               isSelected={draft.types.includes(type)}
-              onPress={() => edit({ types: toggleTypeFilter(draft.types, type) })}
+              onPress={() => editDraft({ types: toggleTypeFilter(draft.types, type) })}
             />
           ))}
         </Row>
@@ -102,28 +107,28 @@ export function FiltersSheet(): ReactNode {
       <RadiusControl
         title={t('filters.radius')}
         radiusKm={draft.radiusKm}
-        onChange={(radiusKm) => edit({ radiusKm })}
+        onChange={(radiusKm) => editDraft({ radiusKm })}
       />
-      <MaxPriceControl maxPrice={draft.maxPrice} onChange={(maxPrice) => edit({ maxPrice })} />
+      <MaxPriceControl maxPrice={draft.maxPrice} onChange={(maxPrice) => editDraft({ maxPrice })} />
       <Section title={t('filters.roundLength')}>
         <SegmentedControl
           label={t('filters.roundLength')}
           segments={roundSegments}
           value={draft.holes}
-          onChange={(holes) => edit({ holes })}
+          onChange={(holes) => editDraft({ holes })}
         />
       </Section>
       <SwitchRow
         title={t('filters.daylight')}
         subtitle={t('filters.daylightHint')}
         isOn={draft.daylightOnly}
-        onChange={(daylightOnly) => edit({ daylightOnly })}
+        onChange={(daylightOnly) => editDraft({ daylightOnly })}
       />
       <SwitchRow
         title={t('filters.private')}
         subtitle={t('filters.privateHint')}
         isOn={draft.includePrivate}
-        onChange={(includePrivate) => edit({ includePrivate })}
+        onChange={(includePrivate) => editDraft({ includePrivate })}
       />
     </Sheet>
   );

@@ -4,7 +4,8 @@ import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { Column } from '@/components/ui/Stacks';
 import { TextField } from '@/components/ui/TextField';
@@ -13,8 +14,8 @@ import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDeviceLocation } from '@/hooks/useDeviceLocation';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch } from '@/hooks/useStore';
-import { choosePlace } from '@/store/collections';
 import { openSystemSettings } from '@/store/handOffs';
+import { choosePlace } from '@/store/placeActions';
 import { isLocationProblem } from '@/store/slices/search';
 import type { PlaceDetails } from '@/store/storage/schemas';
 import { PlaceSuggestions } from './PlaceSuggestions';
@@ -24,21 +25,21 @@ const maxQueryLength = 100;
 
 export function PlacePickerScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const close = useCloseScreen();
+  const closeScreen = useCloseScreen();
   const { t } = useLocalization();
   const params = useLocalSearchParams();
-  const { isLocating, locate } = useDeviceLocation();
+  const { isLocating, locateDevice } = useDeviceLocation();
   const [problem, setProblem] = useState(isLocationProblem(params.problem) ? params.problem : null);
   const [query, setQuery] = useState('');
 
-  function choose(place: PlaceDetails): void {
+  function selectPlace(place: PlaceDetails): void {
     dispatch(choosePlace(place));
-    close();
+    closeScreen();
   }
 
   function chooseDeviceLocation(): void {
     setProblem(null);
-    locate((newProblem) => (newProblem ? setProblem(newProblem) : close()));
+    locateDevice((newProblem) => (newProblem ? setProblem(newProblem) : closeScreen()));
   }
 
   const clearButton = (
@@ -66,7 +67,7 @@ export function PlacePickerScreen(): ReactNode {
         <ScrollBody automaticallyAdjustKeyboardInsets>
           <Column gap="md">
             <TitleRow title={t('places.title')}>
-              <Button variant="plain" title={t('common.cancel')} onPress={close} />
+              <Button variant="plain" title={t('common.cancel')} onPress={closeScreen} />
             </TitleRow>
             <TextField
               autoFocus
@@ -80,7 +81,7 @@ export function PlacePickerScreen(): ReactNode {
               onChangeText={setQuery}
               accessory={query ? clearButton : null}
             />
-            <PlaceSuggestions query={query.trim()} onChoose={choose} />
+            <PlaceSuggestions query={query.trim()} onChoose={selectPlace} />
             <RowGroup>
               <ListRow
                 icon="navigate"
@@ -97,7 +98,7 @@ export function PlacePickerScreen(): ReactNode {
               />
             )}
           </Column>
-          <StoredPlaces onChoose={choose} />
+          <StoredPlaces onChoose={selectPlace} />
         </ScrollBody>
       </Screen>
     </KeyboardAvoidingView>

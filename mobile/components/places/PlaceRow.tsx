@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { removeSavedPlace, savePlace } from '@/store/collections';
+import { removeSavedPlace, savePlace } from '@/store/placeActions';
 import { getPlaceKey, savedPlaceLabelled } from '@/store/slices/savedPlaces';
 import type { PlaceDetails, SavedPlace } from '@/store/storage/schemas';
 import { spacing } from '@/theme/tokens';

@@ -5,14 +5,15 @@ import { useSearchPlacesQuery, type Place } from '@/api/generated';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Column } from '@/components/ui/Stacks';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/hooks/useStore';
-import { joinText } from '@/lib/descriptions';
-import { buildCoursePath } from '@/lib/links';
+import { joinText } from '@/lib/joinText';
+import { buildCoursePath } from '@/lib/routes';
 import type { PlaceDetails } from '@/store/storage/schemas';
 import { PlaceRow } from './PlaceRow';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { RowGroup } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { SwipeToDelete } from '@/components/ui/SwipeToDelete';
 import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { joinText } from '@/lib/descriptions';
-import { removeRecentPlace, removeSavedPlace } from '@/store/collections';
+import { joinText } from '@/lib/joinText';
+import { removeRecentPlace, removeSavedPlace } from '@/store/placeActions';
 import type { PlaceDetails } from '@/store/storage/schemas';
 import { PlaceRow } from './PlaceRow';
 
@@ -50,15 +50,15 @@ export function StoredPlaces({ onChoose }: { onChoose: (place: PlaceDetails) => 
         <Section title={t('places.recent')}>
           <RowGroup>
             {recentPlaces.map((place) => {
-              const remove = (): void => dispatch(removeRecentPlace(place));
+              const removePlace = (): void => dispatch(removeRecentPlace(place));
               return (
-                <SwipeToDelete key={place.id} name={place.label} onDelete={remove}>
+                <SwipeToDelete key={place.id} name={place.label} onDelete={removePlace}>
                   <PlaceRow
                     place={place}
                     icon="time-outline"
                     subtitle={place.area}
                     onPress={() => onChoose(place)}
-                    onRemove={remove}
+                    onRemove={removePlace}
                   />
                 </SwipeToDelete>
               );

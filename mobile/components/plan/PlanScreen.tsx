@@ -1,9 +1,10 @@
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ListRenderItem, type ViewToken } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { NoCoursesMessage } from '@/components/search/NoCoursesMessage';
 import { SearchHeader } from '@/components/search/SearchHeader';
 import { initialRowCount, SearchList } from '@/components/search/SearchList';
-import { NoCoursesMessage, SearchPlaceholder } from '@/components/search/SearchPlaceholder';
+import { SearchPlaceholder } from '@/components/search/SearchPlaceholder';
 import { SearchStatus } from '@/components/search/SearchStatus';
 import { cardInset } from '@/components/ui/Card';
 import { Grid } from '@/components/ui/Grid';

@@ -6,9 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { IconText } from '@/components/ui/IconText';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/hooks/useStore';
-import { buildCoursePath } from '@/lib/links';
 import type { RoundPrice } from '@/lib/prices';
 import type { ResultItem } from '@/lib/results';
+import { buildCoursePath } from '@/lib/routes';
 import { selectMatchCriteria } from '@/store/selectors/results';
 
 /** The three times on a card need not include the price by which it is sorted. */

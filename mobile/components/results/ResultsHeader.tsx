@@ -2,42 +2,14 @@ import type { ReactNode } from 'react';
 import { SearchHeader } from '@/components/search/SearchHeader';
 import { SearchStatus } from '@/components/search/SearchStatus';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Fill, Row } from '@/components/ui/Stacks';
-import { useAlertToggle } from '@/hooks/useAlertToggle';
 import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import type { Origin } from '@/lib/origin';
 import { sortOrders } from '@/lib/sorting';
-import {
-  selectIsDisconnected,
-  selectResultItems,
-  selectSearchProgress,
-} from '@/store/selectors/results';
-import { selectDatedFilters } from '@/store/selectors/search';
 import { sortOrderChosen } from '@/store/slices/search';
-
-function SearchAlertButton({ origin }: { origin: Origin }): ReactNode {
-  const { t } = useLocalization();
-  const filters = useAppSelector(selectDatedFilters);
-  const items = useAppSelector(selectResultItems);
-  const { liveCount, pendingCount } = useAppSelector(selectSearchProgress);
-  const isDisconnected = useAppSelector(selectIsDisconnected);
-  const { isOn, toggle } = useAlertToggle({ target: { kind: 'search', ...origin }, filters });
-  if (liveCount === 0 || isDisconnected) return null;
-
-  return (
-    <IconButton
-      icon={isOn ? 'notifications' : 'notifications-outline'}
-      label={t(isOn ? 'alerts.stopSearchAlert' : 'alerts.startSearchAlert')}
-      // An alert announces what is new, so it first needs to know every current match.
-      isDisabled={!isOn && pendingCount > 0}
-      onPress={() => toggle(items.flatMap((item) => item.teeTimes))}
-    />
-  );
-}
+import { SearchAlertButton } from './SearchAlertButton';
 
 interface ResultsHeaderProps {
   isMapShown: boolean;

@@ -10,7 +10,8 @@ import { selectSortedItems } from '@/store/selectors/results';
 import { resultsPulled } from '@/store/slices/results';
 import { useColors } from '@/theme/ThemeContext';
 import { CourseCard } from './CourseCard';
-import { CourseLimitNote, TomorrowOffer } from './ResultsNotes';
+import { CourseLimitNote } from './CourseLimitNote';
+import { TomorrowOffer } from './TomorrowOffer';
 import { useStableOrder } from './useStableOrder';
 
 const renderCard: ListRenderItem<ResultItem> = ({ item }) => <CourseCard item={item} />;
@@ -22,7 +23,7 @@ export function ResultsList({ header }: { header: ReactElement }): ReactNode {
   const isPullRefreshing = useAppSelector((state) => state.results.isPullRefreshing);
   const { orderedItems, interactionHandlers } = useStableOrder(items);
 
-  function refresh(): void {
+  function refreshResults(): void {
     dispatch(resultsPulled());
     void dispatch(updateDeviceOrigin());
   }
@@ -39,7 +40,7 @@ export function ResultsList({ header }: { header: ReactElement }): ReactNode {
       refreshControl={
         <RefreshControl
           refreshing={isPullRefreshing}
-          onRefresh={refresh}
+          onRefresh={refreshResults}
           tintColor={colors.accent}
           colors={[colors.accent]}
           progressBackgroundColor={colors.raised}

@@ -6,7 +6,7 @@ import { useHasScrollingHeader } from '@/components/search/useHasScrollingHeader
 import { ScrollBody } from '@/components/ui/Screen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/hooks/useStore';
-import { joinText } from '@/lib/descriptions';
+import { joinText } from '@/lib/joinText';
 import type { ResultItem } from '@/lib/results';
 import { getLocalTime } from '@/lib/slots';
 import type { MapPin } from '@/services/types';

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { Screen } from '@/components/ui/Screen';
-import { usePlacePickerFallback } from '@/hooks/useDeviceLocation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectResultItems } from '@/store/selectors/results';
 import { ResultsHeader } from './ResultsHeader';
 import { ResultsList } from './ResultsList';
 import { ResultsMap } from './ResultsMap';
+import { usePlacePickerFallback } from './usePlacePickerFallback';
 
 export function ResultsScreen(): ReactNode {
   usePlacePickerFallback();

@@ -12,44 +12,44 @@ interface StableOrder {
 
 /** Keeps the order of `items` during a touch or a scroll. Their content still updates. */
 export function useStableOrder(items: ResultItem[]): StableOrder {
-  const [heldIds, setHeldIds] = useState<string[] | null>(null);
+  const [frozenIds, setFrozenIds] = useState<string[] | null>(null);
   const releaseTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isDraggingRef = useRef(false);
 
   useEffect(() => () => clearTimeout(releaseTimerRef.current), []);
 
-  function hold(): void {
+  function freezeOrder(): void {
     clearTimeout(releaseTimerRef.current);
-    setHeldIds((ids) => ids ?? items.map((item) => item.course.id));
+    setFrozenIds((ids) => ids ?? items.map((item) => item.course.id));
   }
 
-  function release(): void {
+  function releaseOrder(): void {
     if (isDraggingRef.current) return;
     clearTimeout(releaseTimerRef.current);
-    releaseTimerRef.current = setTimeout(() => setHeldIds(null), releaseDelayMs);
+    releaseTimerRef.current = setTimeout(() => setFrozenIds(null), releaseDelayMs);
   }
 
-  const getHeldIndex = (item: ResultItem): number => heldIds?.indexOf(item.course.id) ?? -1;
-  const keepsOrder = items.every((item) => getHeldIndex(item) >= 0);
+  const getFrozenIndex = (item: ResultItem): number => frozenIds?.indexOf(item.course.id) ?? -1;
+  const keepsOrder = items.every((item) => getFrozenIndex(item) >= 0);
   return {
     orderedItems: keepsOrder
-      ? [...items].sort((first, second) => getHeldIndex(first) - getHeldIndex(second))
+      ? [...items].sort((first, second) => getFrozenIndex(first) - getFrozenIndex(second))
       : items,
     interactionHandlers: {
-      onTouchStart: hold,
-      onTouchEnd: release,
+      onTouchStart: freezeOrder,
+      onTouchEnd: releaseOrder,
       // A native scroll view cancels the touch when it starts to drag.
-      onTouchCancel: release,
+      onTouchCancel: releaseOrder,
       onScrollBeginDrag: () => {
         isDraggingRef.current = true;
-        hold();
+        freezeOrder();
       },
       onScrollEndDrag: () => {
         isDraggingRef.current = false;
-        release();
+        releaseOrder();
       },
-      onMomentumScrollBegin: hold,
-      onMomentumScrollEnd: release,
+      onMomentumScrollBegin: freezeOrder,
+      onMomentumScrollEnd: releaseOrder,
     },
   };
 }

@@ -7,8 +7,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
-import { describeCourseTags, joinText } from '@/lib/descriptions';
+import { describeCourseTags } from '@/lib/descriptions';
 import type { Distance } from '@/lib/distance';
+import { joinText } from '@/lib/joinText';
 
 interface CourseHeadingProps {
   course: Course;

@@ -4,12 +4,8 @@ import { IconText } from '@/components/ui/IconText';
 import { Tile } from '@/components/ui/Tile';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/hooks/useStore';
-import {
-  describeCourseFilters,
-  describeDate,
-  describeTimeFilters,
-  joinText,
-} from '@/lib/descriptions';
+import { describeCourseFilters, describeDate, describeTimeFilters } from '@/lib/descriptions';
+import { joinText } from '@/lib/joinText';
 import { selectMatchCriteria } from '@/store/selectors/results';
 import { selectDatedFilters, selectPlanDates, selectToday } from '@/store/selectors/search';
 

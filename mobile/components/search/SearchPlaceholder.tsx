@@ -7,11 +7,10 @@ import { Column } from '@/components/ui/Stacks';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { maxRadiusKm, widenRadius } from '@/lib/filters';
 import { selectConnectionProblem, selectShownSearch } from '@/store/selectors/results';
 import { selectLocationProblem } from '@/store/selectors/search';
 import { searchRetried } from '@/store/slices/results';
-import { filtersChanged } from '@/store/slices/search';
+import { NoCoursesMessage } from './NoCoursesMessage';
 
 const skeletonNameWidths = ['62%', '48%', '70%', '55%'] as const;
 
@@ -30,31 +29,7 @@ function LoadingCards(): ReactNode {
   );
 }
 
-/** The "nothing here" state of a search, with the ways to broaden it. */
-export function NoCoursesMessage({ title, body }: { title: string; body: string }): ReactNode {
-  const dispatch = useAppDispatch();
-  const router = useRouter();
-  const { t, formatRadius } = useLocalization();
-  const { radiusKm, types } = useAppSelector((state) => state.search.filters);
-  const widerRadiusKm = widenRadius(radiusKm);
-
-  const widen = {
-    title: t('search.widenRadius', { radius: formatRadius(widerRadiusKm) }),
-    onPress: () => dispatch(filtersChanged({ radiusKm: widerRadiusKm })),
-  };
-  const showAllTypes = {
-    title: t('search.showAllTypes'),
-    onPress: () => dispatch(filtersChanged({ types: [] })),
-  };
-  const actions = [
-    ...(radiusKm < maxRadiusKm ? [widen] : []),
-    ...(types.length > 0 ? [showAllTypes] : []),
-    { title: t('search.changePlace'), onPress: () => router.navigate('/places') },
-  ];
-  return <StateMessage icon="golf-outline" title={title} body={body} actions={actions} />;
-}
-
-/** Stands in for the list of a search that has no courses to show. */
+/** Replaces the list of a search that has no courses to show. */
 export function SearchPlaceholder(): ReactNode {
   const dispatch = useAppDispatch();
   const router = useRouter();

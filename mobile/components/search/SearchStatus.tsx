@@ -6,14 +6,15 @@ import { Text } from '@/components/ui/Text';
 import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/hooks/useStore';
-import { describeOrigin, joinText } from '@/lib/descriptions';
-import type { LoadedSearch } from '@/store/slices/results';
+import { describeOrigin } from '@/lib/descriptions';
+import { joinText } from '@/lib/joinText';
 import {
   selectIsDisconnected,
   selectSearchProgress,
   selectShownSearch,
 } from '@/store/selectors/results';
 import { selectNowMs } from '@/store/selectors/search';
+import type { LoadedSearch } from '@/store/slices/results';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { spacing } from '@/theme/tokens';
 

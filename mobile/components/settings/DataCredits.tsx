@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useListCreditsQuery } from '@/api/generated';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Section } from '@/components/ui/Section';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useLocalization } from '@/hooks/useLocalization';

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { RadiusControl } from '@/components/filters/RadiusControl';
 import { PlayersControl } from '@/components/teeTimes/PlayersControl';
 import { DiamondRule } from '@/components/ui/DiamondRule';
-import { ListRow, RowGroup } from '@/components/ui/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -10,7 +11,8 @@ import { Text } from '@/components/ui/Text';
 import { TitleRow } from '@/components/ui/TitleRow';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { clearFavorites, clearRecentPlaces } from '@/store/collections';
+import { clearFavorites } from '@/store/favoriteActions';
+import { clearRecentPlaces } from '@/store/placeActions';
 import { settingsChanged } from '@/store/slices/settings';
 import { settingsSchema, type Settings } from '@/store/storage/schemas';
 import { DataCredits } from './DataCredits';
@@ -25,7 +27,7 @@ export function SettingsScreen(): ReactNode {
   const settings = useAppSelector((state) => state.settings);
   const recentPlaces = useAppSelector((state) => state.recentPlaces);
   const favorites = useAppSelector((state) => state.favorites);
-  const change = (changedSettings: Partial<Settings>): void =>
+  const changeSettings = (changedSettings: Partial<Settings>): void =>
     void dispatch(settingsChanged(changedSettings));
 
   return (
@@ -40,18 +42,18 @@ export function SettingsScreen(): ReactNode {
               title: t(`settings.unitNames.${value}`),
             }))}
             value={units}
-            onChange={(value) => change({ units: value })}
+            onChange={(value) => changeSettings({ units: value })}
           />
         </Section>
         <PlayersControl
           title={t('settings.defaultPlayers')}
           players={settings.defaultPlayers}
-          onChange={(defaultPlayers) => change({ defaultPlayers })}
+          onChange={(defaultPlayers) => changeSettings({ defaultPlayers })}
         />
         <RadiusControl
           title={t('settings.defaultRadius')}
           radiusKm={settings.defaultRadiusKm}
-          onChange={(defaultRadiusKm) => change({ defaultRadiusKm })}
+          onChange={(defaultRadiusKm) => changeSettings({ defaultRadiusKm })}
         />
         <Section title={t('settings.theme')}>
           <SegmentedControl
@@ -61,7 +63,7 @@ export function SettingsScreen(): ReactNode {
               title: t(`settings.themes.${value}`),
             }))}
             value={settings.theme}
-            onChange={(theme) => change({ theme })}
+            onChange={(theme) => changeSettings({ theme })}
           />
         </Section>
         <Section title={t('settings.onThisPhone')}>

@@ -26,7 +26,7 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
 
   if (!undoAction) return <Banner isFloating icon="information-circle-outline" text={text} />;
 
-  const undo = (): void => {
+  const undoRemoval = (): void => {
     dispatch(undoAction);
     dispatch(noticeDismissed(id));
   };
@@ -35,7 +35,7 @@ function NoticeRow({ notice }: { notice: Notice }): ReactNode {
       isFloating
       icon="trash-outline"
       text={text}
-      action={{ title: t('common.undo'), onPress: undo }}
+      action={{ title: t('common.undo'), onPress: undoRemoval }}
     />
   );
 }

@@ -13,13 +13,13 @@ interface AlertButtonProps {
 
 export function AlertButton({ course, filters, currentMatches = [] }: AlertButtonProps): ReactNode {
   const { t } = useLocalization();
-  const { isOn, toggle } = useAlertToggle(buildCourseAlertQuery(course, filters));
+  const { isOn, toggleAlert } = useAlertToggle(buildCourseAlertQuery(course, filters));
   return (
     <Button
       variant={isOn ? 'compactAccent' : 'compact'}
       icon={isOn ? 'notifications' : 'notifications-outline'}
       title={t(isOn ? 'alerts.alertOn' : 'alerts.alertMe')}
-      onPress={() => toggle(currentMatches)}
+      onPress={() => toggleAlert(currentMatches)}
     />
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Course } from '@/api/generated';
-import { IconText } from '@/components/ui/IconText';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { DatedFilters } from '@/lib/filters';
@@ -11,13 +10,9 @@ import { filtersChanged } from '@/store/slices/search';
 import { ContactOnlyHint, UnavailableActions } from './ContactActions';
 import { NoMatchActions } from './NoMatchActions';
 import { TeeTimeGrid, TeeTimeGridSkeleton } from './TeeTimeGrid';
+import { TimeZoneNote } from './TimeZoneNote';
 
 const shownTimeCount = 3;
-
-export function TimeZoneNote({ course, date }: { course: Course; date: string }): ReactNode {
-  const timeZoneText = useLocalization().formatTimeZone(course.timezone, date);
-  return timeZoneText && <IconText icon="globe-outline" variant="caption" text={timeZoneText} />;
-}
 
 interface CardAvailabilityProps {
   course: Course;

@@ -64,7 +64,7 @@ export function UnavailableActions({ course, date }: { course: Course; date: str
   const { t } = useLocalization();
   const isDisconnected = useAppSelector(selectIsDisconnected);
 
-  function retry(): void {
+  function reloadSheet(): void {
     void dispatch(loadSheets({ courseIds: [course.id], date, priority: priorities.openedScreen }));
   }
 
@@ -74,7 +74,12 @@ export function UnavailableActions({ course, date }: { course: Course; date: str
       <Row wraps>
         <ContactButtons course={course} />
         {!isDisconnected && (
-          <Button variant="compact" icon="refresh" title={t('common.retry')} onPress={retry} />
+          <Button
+            variant="compact"
+            icon="refresh"
+            title={t('common.retry')}
+            onPress={reloadSheet}
+          />
         )}
       </Row>
     </>

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
-import { joinText } from '@/lib/descriptions';
+import { joinText } from '@/lib/joinText';
 import { useServices } from '@/services/ServicesContext';
 import { spacing } from '@/theme/tokens';
 
@@ -57,7 +57,7 @@ export function DayStrip({
     reportVisibleDates(centeredOffset);
   }
 
-  function select(date: string): void {
+  function selectDate(date: string): void {
     playSelectionHaptic();
     onSelect(date);
   }
@@ -89,7 +89,7 @@ export function DayStrip({
               ', ',
             )}
             isHighlighted={isSelected}
-            onPress={() => select(date)}
+            onPress={() => selectDate(date)}
             style={[styles.day, { width }]}
           >
             <Text variant="caption" color={mutedColor} isCentered>

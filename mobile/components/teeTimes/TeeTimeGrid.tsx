@@ -4,8 +4,8 @@ import type { Course, TeeTime } from '@/api/generated';
 import { cardInset } from '@/components/ui/Card';
 import { Grid, useColumnCount } from '@/components/ui/Grid';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { getDaylight, finishesInDaylight } from '@/lib/daylight';
-import { buildTeeTimePath } from '@/lib/links';
+import { finishesInDaylight, getDaylight } from '@/lib/daylight';
+import { buildTeeTimePath } from '@/lib/routes';
 import { getLocalDate } from '@/lib/slots';
 import { TeeTimeChip } from './TeeTimeChip';
 

@@ -1,9 +1,9 @@
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
-import { joinText } from '@/lib/descriptions';
+import { joinText } from '@/lib/joinText';
 import { createThemedStyles } from '@/theme/ThemeContext';
-import { radii, spacing, type ColorName } from '@/theme/tokens';
+import { spacing, type ColorName } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Fill } from './Stacks';
 import { Text } from './Text';
@@ -69,22 +69,6 @@ export function ListRow(props: ListRowProps): ReactNode {
   );
 }
 
-/** A card of rows with a hairline between them. */
-export function RowGroup({ children }: { children: ReactNode }): ReactNode {
-  const styles = useStyles();
-  const rows = Children.toArray(children) as ReactElement[];
-  return (
-    <View style={styles.group}>
-      {rows.map((row, index) => (
-        <View key={row.key}>
-          {index > 0 && <View style={styles.separator} />}
-          {row}
-        </View>
-      ))}
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   container: { backgroundColor: colors.card },
   row: { flexDirection: 'row', alignItems: 'center' },
@@ -98,12 +82,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   rowMain: { flex: 1 },
   accessory: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
-  group: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderRadius: radii.card,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  separator: { height: 1, marginHorizontal: 14, backgroundColor: colors.border },
 }));

@@ -36,7 +36,7 @@ export function SegmentedControl<Value>({
   const { isLargeText } = useLayout();
   const isStacked = isLargeText && segments.some(({ title }) => title.length > maxShortTitleLength);
 
-  function select(selectedValue: Value): void {
+  function selectSegment(selectedValue: Value): void {
     playSelectionHaptic();
     onChange(selectedValue);
   }
@@ -52,7 +52,7 @@ export function SegmentedControl<Value>({
             label={segment.label ?? segment.title}
             aria-checked={isSelected}
             disabled={segment.isDisabled}
-            onPress={() => select(segment.value)}
+            onPress={() => selectSegment(segment.value)}
             style={[styles.segment, !isStacked && styles.rowSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>

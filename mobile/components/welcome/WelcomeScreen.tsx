@@ -14,10 +14,10 @@ import { FlagIllustration } from './FlagIllustration';
 export function WelcomeScreen(): ReactNode {
   const router = useRouter();
   const { t } = useLocalization();
-  const { isLocating, locate } = useDeviceLocation();
+  const { isLocating, locateDevice } = useDeviceLocation();
 
   function locateOrChoosePlace(): void {
-    locate((problem) => {
+    locateDevice((problem) => {
       if (problem) router.navigate({ pathname: '/places', params: { problem } });
     });
   }

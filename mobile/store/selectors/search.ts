@@ -42,7 +42,7 @@ export function selectIsSearchAreaLoaded({ search, results }: RootState): boolea
   );
 }
 
-/** Null while offline, when saved results are more use than a Place Picker that cannot search. */
+/** Null while offline, when saved results are more useful than a Place Picker that cannot search. */
 export function selectLocationProblem({ search, device }: RootState): LocationProblem | null {
   return device.isOnline && isLocationProblem(search.originStatus) ? search.originStatus : null;
 }

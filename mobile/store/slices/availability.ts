@@ -86,12 +86,12 @@ export const availabilitySlice = createSlice({
     builder
       .addCase(coursesReceived, (entries, { payload: { courses, filters, loadedAtMs } }) => {
         const shownKeys = courses.map((course) => getAvailabilityKey(course.id, filters.date));
-        const isWorthKeeping = ([key, entry]: [string, AvailabilityEntry]): boolean =>
+        const shouldKeepEntry = ([key, entry]: [string, AvailabilityEntry]): boolean =>
           !entry.sheet ||
           entry.pendingRequestCount > 0 ||
           loadedAtMs - entry.sheet.receivedAtMs < displayDurationMs ||
           shownKeys.includes(key);
-        return Object.fromEntries(Object.entries(entries).filter(isWorthKeeping));
+        return Object.fromEntries(Object.entries(entries).filter(shouldKeepEntry));
       })
       .addCase(savedResultsRestored, (entries, { payload: { search, sheets } }) => {
         for (const { courseId, fetchedAtMs, teeTimes } of sheets) {

@@ -3,7 +3,7 @@ import { courses } from '@/test/stubApi/fixtures';
 import { buildFavorite } from '@/test/support/builders';
 import { startStore, waitForSearch, waitForStart } from '@/test/support/startStore';
 import { readStoredValue, serializeStorage } from '@/test/support/storage';
-import { addFavorite } from '../collections';
+import { addFavorite } from '../favoriteActions';
 import { defaultSettings, settingsChanged } from '../slices/settings';
 
 const oldFavorite = buildFavorite(courses.golfSur);
@@ -94,7 +94,7 @@ describe('unreadable storage', () => {
 });
 
 describe('full storage', () => {
-  test('is reported, and the change is stored once there is room', async () => {
+  test('is reported, and the change is stored once a write succeeds', async () => {
     const app = await startWithFailing('setItem');
     addNewFavorite(app);
     await waitFor(() => expect(listNoticeKeys(app)).toEqual(['notices.storageFailed']));
@@ -113,7 +113,7 @@ describe('full storage', () => {
     expect(store.getState().results.search.courses).toContainEqual(courses.golfSur);
   });
 
-  test('gives up the saved results to store a favourite', async () => {
+  test('evicts the saved results to store a favourite', async () => {
     const app = await startStore({ storedValues });
     await waitFor(() => expect(readStoredValue(app.storedValues, 'savedResults')).toBeTruthy());
     const capacity = JSON.stringify(app.storedValues).length;

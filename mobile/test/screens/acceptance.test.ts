@@ -4,14 +4,14 @@ import { renderApp } from '../support/renderApp';
 import {
   applyFilter,
   expectCourses,
-  getTeeTimeButtons,
+  expectTimesDisabled,
   getTeeTimeLabels,
   getTimes,
   openApp,
   openFilters,
   openResults,
   openTab,
-  press,
+  pressControl,
   swipeToDelete,
   typePlace,
   waitForResults,
@@ -27,7 +27,7 @@ function getSpokenDistances(): string[] {
 test('a fresh install with the permission granted lists courses by distance', async () => {
   await renderApp({ courses: [afternoonOnly, golfSur, nineHole] });
 
-  await press('Use my location');
+  await pressControl('Use my location');
 
   await expectCourses(golfSur, nineHole, afternoonOnly);
   await waitFor(() =>
@@ -39,9 +39,9 @@ test('a fresh install with the permission granted lists courses by distance', as
 test('a fresh install with the permission denied shows results for a chosen city', async () => {
   await renderApp({ phone: { locationPromptResult: 'denied' } });
 
-  await press('Use my location');
+  await pressControl('Use my location');
   await typePlace('Scottsdale');
-  await press(/^Scottsdale, City/);
+  await pressControl(/^Scottsdale, City/);
 
   await expectCourses(courses.scottsdale);
   expect(screen.getByRole('button', { name: 'Change place, Scottsdale' })).toBeOnTheScreen();
@@ -67,11 +67,11 @@ test('with 4 players, no tee time with fewer than 4 open spots is listed', async
 test('with a window of 08:00–10:00, every listed time is within it', async () => {
   await openResults({ courses: [golfSur, nineHole, afternoonOnly, mixedRates] });
   await openFilters();
-  await press('Morning', 'checkbox');
+  await pressControl('Morning', 'checkbox');
 
-  for (let step = 0; step < 6; step++) await press('Earliest: 30 minutes later');
-  for (let step = 0; step < 4; step++) await press('Latest: 30 minutes earlier');
-  await press('Apply');
+  for (let step = 0; step < 6; step++) await pressControl('Earliest: 30 minutes later');
+  for (let step = 0; step < 4; step++) await pressControl('Latest: 30 minutes earlier');
+  await pressControl('Apply');
 
   expect(await screen.findByText(/08:00–10:00/)).toBeOnTheScreen();
   expect(getTimes()).toEqual(['08:10', '08:40', '09:20', '09:04', '09:10']);
@@ -80,7 +80,7 @@ test('with a window of 08:00–10:00, every listed time is within it', async () 
 test('sorting by tee time lists matches, then no matches, then contact-only courses', async () => {
   await openResults({ courses: [golfSur, contactOnly, afternoonOnly, singlesOnly, mixedRates] });
 
-  await press('Tee time', 'radio');
+  await pressControl('Tee time', 'radio');
 
   await expectCourses(mixedRates, golfSur, afternoonOnly, singlesOnly, contactOnly);
 });
@@ -100,9 +100,9 @@ test('when routing fails, distances are approximate and still in order', async (
 
 test('a contact-only course lists its phone and website, and the phone opens the dialer', async () => {
   const app = await openResults({ courses: [contactOnly] });
-  await press(/^Río Claro/);
+  await pressControl(/^Río Claro/);
 
-  await press('Call the course, +34 900 00 00 03');
+  await pressControl('Call the course, +34 900 00 00 03');
 
   expect(screen.getByRole('button', { name: 'Book online, rio-claro.example' })).toBeOnTheScreen();
   expect(app.records.openedLinks).toEqual([{ target: 'systemApp', url: 'tel:+34900000003' }]);
@@ -110,9 +110,9 @@ test('a contact-only course lists its phone and website, and the phone opens the
 
 test('a favourite that is removed without undo leaves the empty state', async () => {
   await openResults();
-  await press(/^Club de Golf Sur/);
-  await press('Add Club de Golf Sur to favourites');
-  await press('Back');
+  await pressControl(/^Club de Golf Sur/);
+  await pressControl('Add Club de Golf Sur to favourites');
+  await pressControl('Back');
   await openTab('Favourites');
 
   await swipeToDelete('Club de Golf Sur');
@@ -126,9 +126,9 @@ test('a favourite that is removed without undo leaves the empty state', async ()
 test('a place saved as "Trip" survives a restart, and is gone once deleted', async () => {
   const app = await openApp({ path: '/places' });
   await typePlace('Scottsdale');
-  await press('Save Scottsdale');
+  await pressControl('Save Scottsdale');
   fireEvent.changeText(await screen.findByLabelText('Label (optional)'), 'Trip');
-  await press('Done');
+  await pressControl('Done');
 
   await app.restart('/places');
   expect(await screen.findByText('Trip')).toBeOnTheScreen();
@@ -147,5 +147,5 @@ test('airplane mode after a search shows its results, a banner and disabled time
 
   expect(await screen.findByText('Offline – times may be out of date')).toBeOnTheScreen();
   expect(getTimes()).toEqual(['08:10', '08:40', '09:20']);
-  getTeeTimeButtons().forEach((button) => expect(button).toBeDisabled());
+  expectTimesDisabled();
 });

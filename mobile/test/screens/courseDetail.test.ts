@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { courses } from '../stubApi/fixtures';
 import { today } from '../support/builders';
-import { expectTimes, openCourse, press } from '../support/steps';
+import { expectTimes, openCourse, pressControl } from '../support/steps';
 
 const { golfSur, nineHole, contactOnly, noContacts, mixedRates, providerDown } = courses;
 
@@ -46,7 +46,7 @@ test('the grid is filtered by players', async () => {
   await openCourse(nineHole);
   await expectTimes('09:04', '10:16', '11:28', '16:12');
 
-  await press('4 players', 'radio');
+  await pressControl('4 players', 'radio');
 
   await expectTimes('10:16', '11:28');
 });
@@ -55,7 +55,7 @@ test('the grid shows one round length at a time', async () => {
   await openCourse(mixedRates);
   await expectTimes('07:50', '10:20', '12:40');
 
-  await press('9 holes', 'radio');
+  await pressControl('9 holes', 'radio');
 
   await expectTimes('07:50', '09:10');
 });
@@ -63,7 +63,7 @@ test('the grid shows one round length at a time', async () => {
 test('the day strip changes the date of the grid', async () => {
   await openCourse(golfSur);
 
-  await press(/16 January/, 'radio');
+  await pressControl(/16 January/, 'radio');
 
   expect(await screen.findByLabelText(/^08:10, 18 holes, 82 euros/)).toBeOnTheScreen();
 });
@@ -87,12 +87,17 @@ test("the selected day does not wait for the other days' prices", async () => {
   await waitFor(() => expect(app.stubApi.getRequests('/teetimes')[0].isPending).toBe(true));
 });
 
-test('the page shows the sunset, and marks rounds that may end after it', async () => {
+test('the page shows the sunset', async () => {
+  await openCourse(golfSur);
+
+  expect(screen.getByText(/^18:2\d$/)).toBeOnTheScreen();
+});
+
+test('only a round that may end after sunset is marked', async () => {
   await openCourse(golfSur);
 
   expect(await screen.findByLabelText(/^14:40.*may not finish in daylight$/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^13:00.*spots open$/)).toBeOnTheScreen();
-  expect(screen.getByText(/^18:2\d$/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -122,7 +127,7 @@ test.each([
 ])('%s opens its app', async (name, expectedLink) => {
   const app = await openCourse(golfSur);
 
-  await press(name);
+  await pressControl(name);
 
   expect(app.records.openedLinks).toMatchObject([expectedLink]);
 });
@@ -130,7 +135,7 @@ test.each([
 test('a device that cannot call says so', async () => {
   await openCourse(contactOnly, { phone: { canOpenOtherApps: false } });
 
-  await press(/^Call the course/);
+  await pressControl(/^Call the course/);
 
   expect(await screen.findByText("This device couldn't start the call")).toBeOnTheScreen();
 });

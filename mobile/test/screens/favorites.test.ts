@@ -8,7 +8,7 @@ import {
   expectTimes,
   getCourseNames,
   openApp,
-  press,
+  pressControl,
   swipeToDelete,
 } from '../support/steps';
 
@@ -22,7 +22,7 @@ function openFavorites(favoriteCourses, options = {}) {
 test('the empty state leads to Results', async () => {
   await openApp({ path: '/favorites' });
 
-  await press('Find courses');
+  await pressControl('Find courses');
 
   await expectCourses(golfSur);
 });
@@ -74,7 +74,7 @@ test('a swipe removes a favourite at once, and Undo restores it', async () => {
 
   await swipeToDelete(golfSur.name);
   expect(getCourseNames()).toEqual([]);
-  await press('Undo');
+  await pressControl('Undo');
 
   await expectCourses(golfSur);
 });

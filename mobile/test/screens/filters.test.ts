@@ -7,7 +7,7 @@ import {
   openApp,
   openFilters,
   openResults,
-  press,
+  pressControl,
   setControlValue,
 } from '../support/steps';
 
@@ -44,9 +44,9 @@ test('the window cannot extend beyond 05:00–21:00', async () => {
 
 test('earliest cannot pass latest', async () => {
   await openApp({ path: '/filters' });
-  await press('Afternoon', 'checkbox');
+  await pressControl('Afternoon', 'checkbox');
 
-  for (let step = 0; step < 8; step++) await press('Earliest: 30 minutes later');
+  for (let step = 0; step < 8; step++) await pressControl('Earliest: 30 minutes later');
 
   expect(screen.getAllByText('16:00')).toHaveLength(2);
   expect(screen.getByLabelText('Earliest: 30 minutes later')).toBeDisabled();
@@ -81,8 +81,9 @@ describe('course types', () => {
     await openResults(options);
     await openFilters();
 
-    for (const type of ['9-hole', 'Pitch & putt', 'Not listed']) await press(type, 'checkbox');
-    await press('Apply');
+    for (const type of ['9-hole', 'Pitch & putt', 'Not listed'])
+      await pressControl(type, 'checkbox');
+    await pressControl('Apply');
 
     await expectCourses(nineHole, contactOnly);
   });
@@ -94,7 +95,7 @@ test('the private clubs switch adds them, marked "Members only"', async () => {
   await openFilters();
 
   await setControlValue('Include private clubs', true);
-  await press('Apply');
+  await pressControl('Apply');
 
   await expectCourses(golfSur, privateClub);
   expect(screen.getByText('Members only')).toBeOnTheScreen();
@@ -113,17 +114,17 @@ test('a wider radius finds a distant course', async () => {
   await openFilters();
 
   await setControlValue('Radius (straight line)', 50);
-  await press('Apply');
+  await pressControl('Apply');
 
   await expectCourses(golfSur, distant);
 });
 
-test('a maximum price hides dearer times', async () => {
+test('a maximum price hides more expensive times', async () => {
   await openResults();
   await openFilters();
 
   await setControlValue('Maximum price per player', 8);
-  await press('Apply');
+  await pressControl('Apply');
 
   expect(await screen.findByText(/Up to €45/)).toBeOnTheScreen();
   await expectTimes('14:40', '15:10', '15:50');
@@ -141,9 +142,9 @@ test('the daylight filter hides rounds that may end after sunset', async () => {
   await openResults();
   await openFilters();
 
-  await press('Afternoon', 'checkbox');
+  await pressControl('Afternoon', 'checkbox');
   await setControlValue('Finish in daylight', true);
-  await press('Apply');
+  await pressControl('Apply');
 
   await expectTimes('13:00');
 });
@@ -152,10 +153,10 @@ test('Reset restores the defaults', async () => {
   await openResults();
   await applyFilter('4 players', 'radio');
   await openFilters();
-  await press('Twilight', 'checkbox');
+  await pressControl('Twilight', 'checkbox');
 
-  await press('Reset');
-  await press('Apply');
+  await pressControl('Reset');
+  await pressControl('Apply');
 
   expect(await screen.findByText(defaultSummary)).toBeOnTheScreen();
 });
@@ -163,9 +164,9 @@ test('Reset restores the defaults', async () => {
 test('closing the sheet discards its changes', async () => {
   await openResults();
   await openFilters();
-  await press('4 players', 'radio');
+  await pressControl('4 players', 'radio');
 
-  await press('Close');
+  await pressControl('Close');
 
   expect(await screen.findByText(defaultSummary)).toBeOnTheScreen();
 });

@@ -5,24 +5,24 @@ import {
   deviceSearchOptions,
   expectCourses,
   openApp,
-  press,
+  pressControl,
   waitForResults,
 } from '../support/steps';
 
 const deniedText = 'Location access is off. Search for a place instead.';
 const unavailableText = /^Your location isn't available/;
 
-test('the first screen explains the use of location, and asks for no permission', async () => {
+test('the first screen explains the use of location, and requests no permission', async () => {
   const app = await renderApp();
 
   expect(await screen.findByText(/use your location only to find courses/)).toBeOnTheScreen();
   expect(app.records.permissionRequests).toEqual([]);
 });
 
-test('"Choose a place" opens the Place Picker without asking for the permission', async () => {
+test('"Choose a place" opens the Place Picker without requesting the permission', async () => {
   const app = await renderApp();
 
-  await press('Choose a place');
+  await pressControl('Choose a place');
 
   expect(await screen.findByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
   expect(app.records.permissionRequests).toEqual([]);
@@ -43,9 +43,9 @@ test.each([
 ])('%s leads to the Place Picker once', async (_name, options, expectedText) => {
   await renderApp(options);
 
-  await press('Use my location');
+  await pressControl('Use my location');
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  await press('Cancel');
+  await pressControl('Cancel');
 
   expect(await screen.findByText('Tee times near you, in one place')).toBeOnTheScreen();
   expect(screen.queryByText('Where to?')).toBeNull();
@@ -55,7 +55,7 @@ test('a permission revoked since the last run leads to the Place Picker once', a
   const phone = { locationPermission: 'denied' };
   const app = await openApp({ ...deviceSearchOptions, phone });
 
-  await press('Cancel');
+  await pressControl('Cancel');
   await app.resume();
 
   expect(await screen.findByText("We can't tell where you are")).toBeOnTheScreen();
@@ -80,7 +80,7 @@ test("a later run searches only around the phone's new position, rounded", async
 
 test('the search follows the phone when the app resumes somewhere else', async () => {
   const app = await renderApp({ courses: [courses.golfSur, courses.cordoba] });
-  await press('Use my location');
+  await pressControl('Use my location');
   await waitForResults();
 
   await app.updatePhone({ position: places.cordoba });

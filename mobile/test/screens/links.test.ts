@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import { courses } from '../stubApi/fixtures';
-import { expectCourses, expectTimes, openApp, openCourse, press } from '../support/steps';
+import { expectCourses, expectTimes, openApp, openCourse, pressControl } from '../support/steps';
 
 // The real `createURL` reads the scheme from the app's manifest, which only a build has.
 jest.mock('expo-linking', () => ({
@@ -22,15 +22,15 @@ function setLaunchLink(link: string) {
 test('the link in a shared course opens that course, with Results behind it', async () => {
   const course = { ...golfSur, id: 'osm:way/12' };
   const app = await openApp({ courses: [course] });
-  await press(/^Club de Golf Sur/);
-  await press('Share this course');
+  await pressControl(/^Club de Golf Sur/);
+  await pressControl('Share this course');
   const [link] = app.records.sharedTexts[0].match(/teeward:\S+/);
 
   setLaunchLink(link);
   await app.restart(null);
 
   expect(await screen.findByRole('heading', { name: course.name })).toBeOnTheScreen();
-  await press('Back');
+  await pressControl('Back');
   await expectCourses(course);
 });
 

@@ -10,7 +10,7 @@ import {
   getTimes,
   openApp,
   openResults,
-  press,
+  pressControl,
 } from '../support/steps';
 
 // A card renders its heading each time that it renders, so this counts each card's renders.
@@ -82,7 +82,7 @@ describe('while the server does not answer, and the results are due for a refetc
   test('a change of sort order is shown at once', async () => {
     await openStaleResults();
 
-    await press('Tee time', 'radio');
+    await pressControl('Tee time', 'radio');
 
     expect(getCourseNames()).toEqual([mixedRates.name, golfSur.name]);
   });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { courses } from '../stubApi/fixtures';
-import { expectCourses, openResults, press } from '../support/steps';
+import { expectCourses, openResults, pressControl } from '../support/steps';
 
 const { golfSur, contactOnly } = courses;
 
 async function openMap(phone = {}) {
   const app = await openResults({ courses: [golfSur, contactOnly], phone });
-  await press('Map');
+  await pressControl('Map');
   return app;
 }
 
@@ -21,7 +21,7 @@ test("selecting a pin shows that course's card", async () => {
   await openMap();
   await expectCourses(golfSur);
 
-  await press(contactOnly.name);
+  await pressControl(contactOnly.name);
 
   await expectCourses(contactOnly);
 });
@@ -38,7 +38,7 @@ test('a build without a map shows a notice, and the list remains available', asy
   await openMap({ hasMap: false });
   expect(screen.getByText("The map isn't available")).toBeOnTheScreen();
 
-  await press('List');
+  await pressControl('List');
 
   await expectCourses(golfSur, contactOnly);
 });

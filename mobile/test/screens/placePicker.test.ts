@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { courses, places } from '../stubApi/fixtures';
 import { buildPlaceDetails, minuteMs, nowMs } from '../support/builders';
@@ -6,7 +7,7 @@ import {
   expectCourses,
   openApp,
   openResults,
-  press,
+  pressControl,
   swipeToDelete,
   typePlace,
 } from '../support/steps';
@@ -42,7 +43,7 @@ describe('suggestions', () => {
     const app = await openApp({ path: '/places' });
 
     await typePlace(' r ');
-    await new Promise((resolve) => setTimeout(resolve, 500));
+    await sleep(500);
     await typePlace('ro');
 
     await screen.findByText('Ronda');
@@ -79,7 +80,7 @@ describe('suggestions', () => {
     await screen.findByText("Couldn't search for places");
     removeFault();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByText('Ronda')).toBeOnTheScreen();
   });
@@ -98,7 +99,7 @@ describe('suggestions', () => {
     await openApp({ path: '/places' });
 
     await typePlace('golf sur');
-    await press(/^Club de Golf Sur, Golf course/);
+    await pressControl(/^Club de Golf Sur, Golf course/);
 
     expect(await screen.findByText('Ways to book')).toBeOnTheScreen();
   });
@@ -110,7 +111,7 @@ describe('recent places', () => {
     await openResults({ stored: { recentPlaces: names.map(buildRecentPlace) } });
 
     await changePlace('malaga', /^Málaga, City/);
-    await press(/^Change place, /);
+    await pressControl(/^Change place, /);
 
     expect(getRecentNames()).toEqual(['Málaga', ...names.slice(0, 9)]);
   });
@@ -119,7 +120,7 @@ describe('recent places', () => {
     await openResults({ stored: { recentPlaces: ['Town', 'Ronda'].map(buildRecentPlace) } });
 
     await changePlace('ronda', /^Ronda, City/);
-    await press(/^Change place, /);
+    await pressControl(/^Change place, /);
 
     expect(getRecentNames()).toEqual(['Ronda', 'Town']);
   });
@@ -129,7 +130,7 @@ describe('recent places', () => {
 
     await swipeToDelete('Ronda');
     expect(getRecentNames()).toEqual([]);
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(getRecentNames()).toEqual(['Ronda']);
   });
@@ -140,8 +141,8 @@ describe('saved places', () => {
     await openApp({ path: '/places' });
     await typePlace('ronda');
 
-    await press('Save Ronda');
-    await press('Clear the search');
+    await pressControl('Save Ronda');
+    await pressControl('Clear the search');
 
     expect(await screen.findByLabelText('Ronda, Andalusia, Spain')).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Saved' })).toBeOnTheScreen();
@@ -150,7 +151,7 @@ describe('saved places', () => {
   test('choosing one searches there under its label', async () => {
     await openApp({ path: '/places', courses: [courses.cordoba], stored: { savedPlaces: [trip] } });
 
-    await press(/^Trip, Córdoba/);
+    await pressControl(/^Trip, Córdoba/);
 
     await expectCourses(courses.cordoba);
     expect(screen.getByLabelText('Change place, Trip')).toBeOnTheScreen();
@@ -159,9 +160,9 @@ describe('saved places', () => {
   test('the star deletes one without a swipe, and Undo restores its label', async () => {
     await openApp({ path: '/places', stored: { savedPlaces: [trip] } });
 
-    await press('Remove Trip from saved places');
+    await pressControl('Remove Trip from saved places');
     expect(screen.queryByText('Trip')).toBeNull();
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(screen.getByText('Trip')).toBeOnTheScreen();
   });
@@ -170,9 +171,9 @@ describe('saved places', () => {
 test('"Use my location" returns from a chosen place to the phone\'s location', async () => {
   const phone = { position: places.cordoba };
   await openResults({ courses: [courses.golfSur, courses.cordoba], phone });
-  await press('Change place, Marbella');
+  await pressControl('Change place, Marbella');
 
-  await press('Use my location');
+  await pressControl('Use my location');
 
   await expectCourses(courses.cordoba);
   expect(screen.getByLabelText('Change place, Current location')).toBeOnTheScreen();
@@ -181,8 +182,8 @@ test('"Use my location" returns from a chosen place to the phone\'s location', a
 test('a denied permission offers the system settings', async () => {
   const app = await openApp({ path: '/places', phone: { locationPermission: 'denied' } });
 
-  await press('Use my location');
-  await press('Open system settings');
+  await pressControl('Use my location');
+  await pressControl('Open system settings');
 
   expect(app.records.openedLinks).toEqual([{ target: 'systemSettings' }]);
 });

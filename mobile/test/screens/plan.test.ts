@@ -1,7 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { courses } from '../stubApi/fixtures';
 import { buildCourses, minuteMs, nowMs, today, tomorrow } from '../support/builders';
-import { expectCourses, openApp, openFilters, press, setControlValue } from '../support/steps';
+import {
+  expectCourses,
+  openApp,
+  openFilters,
+  pressControl,
+  setControlValue,
+} from '../support/steps';
 
 const { golfSur, contactOnly, providerDown, shortBookingWindow } = courses;
 
@@ -61,7 +67,7 @@ test('a trip can be up to 7 days long', async () => {
   expect(screen.getByLabelText('Trip length').props.maximumValue).toBe(7);
 
   await setControlValue('Trip length', 7);
-  await press('Apply');
+  await pressControl('Apply');
 
   await waitFor(() => expect(getCells()).toHaveLength(7));
 });
@@ -69,7 +75,7 @@ test('a trip can be up to 7 days long', async () => {
 test('a tap opens that course on that day', async () => {
   await openPlan();
 
-  await press(/16 January, 10 times/);
+  await pressControl(/16 January, 10 times/);
 
   expect(await screen.findByRole('radio', { name: /16 January/ })).toBeChecked();
   expect(screen.getByLabelText(/^08:10, 18 holes, 82 euros/)).toBeOnTheScreen();
@@ -110,7 +116,7 @@ test('Retry after an outage reloads every day', async () => {
   removeFault();
   app.stubApi.data.slotsByCourseId[golfSur.id] = [['11:00', 50, 4]];
 
-  await press('Retry');
+  await pressControl('Retry');
 
   expect(await screen.findByLabelText(/15 January, 1 time/)).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import {
   getTeeTimeLabels,
   openApp,
   openResults,
-  press,
+  pressControl,
   pullToRefresh,
 } from '../support/steps';
 
@@ -50,7 +50,7 @@ test('a contact-only card says to call or book online', async () => {
 test('a card without contacts or type says so, and offers directions', async () => {
   const app = await openResults({ courses: [noContacts] });
 
-  await press('Directions');
+  await pressControl('Directions');
 
   expect(screen.getByText('Ask at the course')).toBeOnTheScreen();
   expect(screen.getByText('Type not listed')).toBeOnTheScreen();
@@ -79,7 +79,7 @@ describe('when a provider fails', () => {
     const app = await openResults({ courses: [providerDown] });
     app.stubApi.data.failingCourseIds = [];
 
-    await press('Retry');
+    await pressControl('Retry');
 
     await expectTimes('08:30', '10:30', '12:20');
   });
@@ -99,7 +99,7 @@ test('a search without courses offers a wider radius', async () => {
   await openApp({ stored: { origin: buildOrigin(places.ronda) } });
   await screen.findByText('No courses within 25 km');
 
-  await press('Widen to 50 km');
+  await pressControl('Widen to 50 km');
 
   await expectCourses(golfSur);
 });
@@ -107,7 +107,7 @@ test('a search without courses offers a wider radius', async () => {
 test('a search without courses offers another place', async () => {
   await openApp({ courses: [] });
 
-  await press('Change place');
+  await pressControl('Change place');
 
   expect(await screen.findByRole('heading', { name: 'Where to?' })).toBeOnTheScreen();
 });
@@ -128,7 +128,7 @@ describe('a search that reaches the limit of 100 courses', () => {
     const app = await openResults(options);
     expect(screen.getByText(/^A search shows up to 100 courses/)).toBeOnTheScreen();
 
-    await press('Narrow to 13 km');
+    await pressControl('Narrow to 13 km');
 
     const narrowSearch = { query: { radiusKm: '13' } };
     await waitFor(() => expect(app.stubApi.getRequests(narrowSearch)).toHaveLength(1));
@@ -141,7 +141,7 @@ test('the order holds during a touch, and updates after it', async () => {
     courses: [golfSur, mixedRates],
     configureApi: (stubApi) => (releaseReplies = stubApi.hold({ courseId: mixedRates.id })),
   });
-  await press('Tee time', 'radio');
+  await pressControl('Tee time', 'radio');
   await screen.findByText('08:10');
 
   fireEvent(screen.getByTestId('results-list'), 'touchStart');
@@ -156,7 +156,7 @@ test('the order holds during a touch, and updates after it', async () => {
 test('sorting by price lists 18-hole prices first, and labels each length', async () => {
   await openResults({ courses: [golfSur, nineHole, courses.afternoonOnly] });
 
-  await press('Price', 'radio');
+  await pressControl('Price', 'radio');
 
   await expectCourses(golfSur, courses.afternoonOnly, nineHole);
   expect(screen.getByText('From €36 for 18 holes')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { colorsByScheme } from '@/theme/tokens';
 import { courses, places } from '../stubApi/fixtures';
 import { buildFavorite, buildPlaceDetails } from '../support/builders';
-import { openApp, openResults, openTab, press, setControlValue } from '../support/steps';
+import { openApp, openResults, openTab, pressControl, setControlValue } from '../support/steps';
 
 function openSettings(options = {}) {
   return openApp({ path: '/settings', ...options });
@@ -13,7 +13,7 @@ test("units follow the phone's region until they are changed", async () => {
   await screen.findByText('2 mi');
 
   await openTab('Settings');
-  await press('Kilometres', 'radio');
+  await pressControl('Kilometres', 'radio');
   await openTab('Tee times');
 
   expect(await screen.findByText('3.2 km')).toBeOnTheScreen();
@@ -22,7 +22,7 @@ test("units follow the phone's region until they are changed", async () => {
 test('the default players and radius apply to the search after a restart', async () => {
   const app = await openSettings();
 
-  await press('4 players', 'radio');
+  await pressControl('4 players', 'radio');
   await setControlValue('Default radius', 40);
   await app.restart();
 
@@ -35,7 +35,7 @@ test.each([
 ])('the %s theme applies and survives a restart', async (theme, colors) => {
   const app = await openSettings();
 
-  await press(theme, 'radio');
+  await pressControl(theme, 'radio');
   await app.restart('/settings');
 
   const title = await screen.findByRole('heading', { name: 'Settings' });
@@ -53,7 +53,7 @@ describe.each([
   test('empties the list', async () => {
     const app = await openSettings({ stored: { [name]: [item] } });
 
-    await press(title);
+    await pressControl(title);
 
     expect(app.store.getState()[name]).toEqual([]);
     expect(screen.getByRole('button', { name: title })).toBeDisabled();
@@ -61,29 +61,36 @@ describe.each([
 
   test('can be undone', async () => {
     const app = await openSettings({ stored: { [name]: [item] } });
-    await press(title);
+    await pressControl(title);
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(app.store.getState()[name]).toEqual([item]);
   });
 });
 
-test('the location status links to the system settings, and updates on return', async () => {
+test('the location status links to the system settings', async () => {
   const app = await openSettings({ phone: { locationPermission: 'denied' } });
 
-  await press(/^Location: not allowed/);
+  await pressControl(/^Location: not allowed/);
+
+  expect(app.records.openedLinks).toEqual([{ target: 'systemSettings' }]);
+});
+
+test('the location status updates when the app resumes', async () => {
+  const app = await openSettings({ phone: { locationPermission: 'denied' } });
+  await screen.findByText('Location: not allowed');
+
   await app.updatePhone({ locationPermission: 'granted' });
   await app.resume();
 
-  expect(app.records.openedLinks).toEqual([{ target: 'systemSettings' }]);
   expect(await screen.findByText('Location: allowed')).toBeOnTheScreen();
 });
 
 test("the data credits are the server's, with their links", async () => {
   const app = await openSettings();
 
-  await press('GeoNames, CC BY 4.0');
+  await pressControl('GeoNames, CC BY 4.0');
 
   expect(app.records.openedLinks).toEqual([
     { target: 'browser', url: 'https://geonames.example/' },

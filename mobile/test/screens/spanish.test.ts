@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import es from '@/locales/es.json';
 import { courses } from '../stubApi/fixtures';
 import { buildCourseAlert, buildFavorite } from '../support/builders';
-import { openApp, openResults, press } from '../support/steps';
+import { openApp, openResults, pressControl } from '../support/steps';
 
 const { golfSur, mixedRates, singlesOnly, contactOnly, providerDown } = courses;
 const phone = { languageTags: ['es-ES'] };
@@ -17,9 +17,9 @@ test('Results uses Spanish text, numbers and currency', async () => {
 
 test('a shared tee time is in Spanish', async () => {
   const app = await openApp({ phone });
-  await press(/^08:10, 18 hoyos/);
+  await pressControl(/^08:10, 18 hoyos/);
 
-  await press(es.booking.share);
+  await pressControl(es.booking.share);
 
   expect(app.records.sharedTexts[0]).toContain('jueves, 14 de enero · 08:10\n18 hoyos');
 });

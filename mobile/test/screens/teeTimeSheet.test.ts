@@ -1,15 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildTeeTimePath } from '@/lib/links';
+import { buildTeeTimePath } from '@/lib/routes';
 import { courses, places } from '../stubApi/fixtures';
 import { buildOrigin, buildTeeTimes } from '../support/builders';
-import { deviceSearchOptions, expectTimes, openApp, openResults, press } from '../support/steps';
+import {
+  deviceSearchOptions,
+  expectTimes,
+  openApp,
+  openResults,
+  pressControl,
+} from '../support/steps';
 
 const { golfSur, mixedRates, scottsdale } = courses;
 const recheck = { query: { maxAgeSeconds: '15' } };
 
 async function openSheet(time: string, options = {}) {
   const app = await openResults(options);
-  await press(new RegExp(`^${time}, `));
+  await pressControl(new RegExp(`^${time}, `));
   await screen.findByRole('heading', { name: time });
   return app;
 }
@@ -18,7 +24,7 @@ async function openSheet(time: string, options = {}) {
 async function openChangedSheet(slots) {
   const app = await openResults();
   app.stubApi.data.slotsByCourseId[golfSur.id] = slots;
-  await press(/^08:10, /);
+  await pressControl(/^08:10, /);
   return app;
 }
 
@@ -34,8 +40,8 @@ test('the sheet shows the date, holes, open spots, price and total', async () =>
 test('the total and the booking link follow the chosen player count', async () => {
   const app = await openSheet('08:10');
 
-  await press('3 players', 'radio');
-  await press('Book on provider');
+  await pressControl('3 players', 'radio');
+  await pressControl('Book on provider');
 
   expect(screen.getByText('€204')).toBeOnTheScreen();
   expect(app.records.openedLinks).toEqual([
@@ -72,7 +78,7 @@ test('a time without a booking link offers the contacts', async () => {
 });
 
 describe('the re-check', () => {
-  test('asks for data at most 15 seconds old', async () => {
+  test('requests data at most 15 seconds old', async () => {
     const app = await openSheet('08:10');
 
     await waitFor(() => expect(app.stubApi.getRequests(recheck)).toHaveLength(1));
@@ -90,7 +96,7 @@ describe('the re-check', () => {
     await openChangedSheet([['08:20', 50, 4]]);
     await screen.findByText('Nearest alternatives');
 
-    await press(/^08:20, /);
+    await pressControl(/^08:20, /);
 
     expect(await screen.findByText('€100')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Book on provider' })).toBeEnabled();
@@ -128,7 +134,7 @@ describe('the re-check', () => {
     const app = await openSheet('08:10', { configureApi: (stubApi) => stubApi.fail(recheck) });
     await screen.findByText("Couldn't confirm that it's still open");
 
-    await press('Book on provider');
+    await pressControl('Book on provider');
 
     expect(app.records.openedLinks).toHaveLength(1);
   });
@@ -159,10 +165,10 @@ describe('travel and daylight', () => {
 });
 
 describe('hand-offs', () => {
-  test('Share sends text that makes sense without the app', async () => {
+  test('Share sends text that is complete without the app', async () => {
     const app = await openSheet('08:10');
 
-    await press('Share');
+    await pressControl('Share');
 
     expect(app.records.sharedTexts[0].split('\n')).toEqual([
       'Golf at Club de Golf Sur, Marbella',
@@ -177,7 +183,7 @@ describe('hand-offs', () => {
     const phone = { nowMs: Date.parse('2027-01-14T07:00:00-07:00') };
     const app = await openSheet('08:30', { courses: [scottsdale], stored, phone });
 
-    await press('Add to calendar');
+    await pressControl('Add to calendar');
 
     expect(app.records.calendarEvents).toMatchObject([
       {
@@ -192,7 +198,7 @@ describe('hand-offs', () => {
   test('a calendar that cannot be opened is reported on the sheet', async () => {
     await openSheet('08:10', { phone: { canOpenOtherApps: false } });
 
-    await press('Add to calendar');
+    await pressControl('Add to calendar');
 
     expect(await screen.findByText("Couldn't open your calendar")).toBeOnTheScreen();
   });

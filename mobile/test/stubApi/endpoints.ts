@@ -1,6 +1,6 @@
 import { getDistance } from 'geolib';
 import type { Course, Place, Problem, TeeTime } from '@/api/generated';
-import { courses, createTeeTimes, credits, places, type Slot } from './fixtures';
+import { courses, createTeeTimes, credits, places, type SlotRow } from './fixtures';
 import { createRoute, findCourses, findPlaces, parsePosition, type Query } from './search';
 
 /** What the stub serves. A test may change any field at any time. */
@@ -8,7 +8,7 @@ export interface StubData {
   courses: Course[];
   places: Place[];
   /** Replaces a course's daily tee sheet. */
-  slotsByCourseId: Record<string, Slot[] | ((date: string) => Slot[])>;
+  slotsByCourseId: Record<string, SlotRow[] | ((date: string) => SlotRow[])>;
   /** Courses whose provider fails: 502 on their own request, and absent from the batch. */
   failingCourseIds: string[];
   /** Courses with no road route: null in `/routes`. */

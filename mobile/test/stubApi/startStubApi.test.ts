@@ -10,8 +10,8 @@ beforeEach(async () => {
 });
 afterEach(() => stubApi.stop());
 
-const request = (path) => fetch(stubApi.url + path);
-const getJson = async (path) => (await request(path)).json();
+const sendRequest = (path) => fetch(stubApi.url + path);
+const getJson = async (path) => (await sendRequest(path)).json();
 const getIds = async (path) => (await getJson(path)).map((item) => item.id);
 
 test('lists the public courses within the radius, nearest first', async () => {
@@ -45,22 +45,22 @@ test('the batch holds only the cached courses', async () => {
 test('a fault for one course leaves the others working', async () => {
   stubApi.fail({ courseId: 'golf-sur' });
 
-  expect((await request('/courses/golf-sur')).status).toBe(500);
-  expect((await request('/courses/cabo-pino')).status).toBe(200);
+  expect((await sendRequest('/courses/golf-sur')).status).toBe(500);
+  expect((await sendRequest('/courses/cabo-pino')).status).toBe(200);
 });
 
 test('a refused request has no reply until the fault is removed', async () => {
   const removeFault = stubApi.refuse({});
-  await expect(request('/credits')).rejects.toThrow();
+  await expect(sendRequest('/credits')).rejects.toThrow();
 
   removeFault();
 
-  expect((await request('/credits')).status).toBe(200);
+  expect((await sendRequest('/credits')).status).toBe(200);
 });
 
 test('a held request stays pending until it is released', async () => {
   const release = stubApi.hold('/credits');
-  const response = request('/credits');
+  const response = sendRequest('/credits');
   await waitFor(() => expect(stubApi.getRequests()).toMatchObject([{ isPending: true }]));
 
   release();
@@ -72,7 +72,7 @@ test('a delayed reply arrives no sooner than its delay', async () => {
   stubApi.delay('/credits', 100);
   const startMs = Date.now();
 
-  await request('/credits');
+  await sendRequest('/credits');
 
   expect(Date.now() - startMs).toBeGreaterThanOrEqual(95);
 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import type { DatedFilters } from '@/lib/filters';
-import type { Slot } from '../stubApi/fixtures';
+import type { SlotRow } from '../stubApi/fixtures';
 import { buildFilters, minuteMs } from './builders';
 
 function formatMinuteOfDay(minuteOfDay: number): string {
@@ -10,7 +10,7 @@ function formatMinuteOfDay(minuteOfDay: number): string {
 /** Ten-minute steps from 05:00 to 21:00, so that starts often equal a window's end. */
 const timeArbitrary = fc.integer({ min: 30, max: 126 }).map((step) => formatMinuteOfDay(step * 10));
 
-export const slotsArbitrary: fc.Arbitrary<Slot[]> = fc.array(
+export const slotsArbitrary: fc.Arbitrary<SlotRow[]> = fc.array(
   fc.tuple(
     timeArbitrary,
     fc.option(fc.integer({ min: 10, max: 120 })),

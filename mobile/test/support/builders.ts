@@ -5,7 +5,7 @@ import { createManualOrigin } from '@/lib/origin';
 import { buildResultItem, type ResultItem } from '@/lib/results';
 import type { LocalePreferences } from '@/services/types';
 import { defaultNowMs, defaultPhoneState } from '../../../dev/fakes/phoneState';
-import { courses, createCourse, createTeeTimes, places, type Slot } from '../stubApi/fixtures';
+import { courses, createCourse, createTeeTimes, places, type SlotRow } from '../stubApi/fixtures';
 
 export const nowMs = defaultNowMs;
 export const today = '2027-01-14';
@@ -47,11 +47,11 @@ export function buildFilters(changes: Partial<DatedFilters> = {}): DatedFilters 
   return { ...defaults, date: today, ...changes };
 }
 
-export function buildTeeTimes(slots: Slot[], course: Course = courses.golfSur, date = today) {
+export function buildTeeTimes(slots: SlotRow[], course: Course = courses.golfSur, date = today) {
   return createTeeTimes(course, date, nowMs, slots);
 }
 
-export function buildTeeTime(...slot: Slot) {
+export function buildTeeTime(...slot: SlotRow) {
   return buildTeeTimes([slot])[0];
 }
 
@@ -63,7 +63,7 @@ export function buildLocalization(preferences: Partial<LocalePreferences> = {}) 
 export function buildItem(
   name: string,
   meters: number,
-  availability: Slot[] | 'contactOnly' | 'loading' | 'failed',
+  availability: SlotRow[] | 'contactOnly' | 'loading' | 'failed',
   criteria = { filters: buildFilters(), nowMs },
 ): ResultItem {
   const availabilityMode = availability === 'contactOnly' ? 'contactOnly' : 'live';

@@ -43,7 +43,7 @@ export async function openCourse(course: Course, options: OpenAppOptions = {}) {
   return app;
 }
 
-export async function press(name: Name, role = 'button') {
+export async function pressControl(name: Name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
@@ -52,15 +52,15 @@ export async function openTab(name: string) {
 }
 
 export async function openFilters() {
-  await press(/^Filters, /);
+  await pressControl(/^Filters, /);
   await screen.findByRole('heading', { name: 'Filters' });
 }
 
 /** Selects one option of the Filters sheet and applies it. */
 export async function applyFilter(name: Name, role: 'radio' | 'checkbox') {
   await openFilters();
-  await press(name, role);
-  await press('Apply');
+  await pressControl(name, role);
+  await pressControl('Apply');
 }
 
 export async function setControlValue(label: string, value: number | boolean) {
@@ -72,9 +72,9 @@ export async function typePlace(query: string) {
 }
 
 export async function changePlace(query: string, suggestion: Name) {
-  await press(/^Change place, /);
+  await pressControl(/^Change place, /);
   await typePlace(query);
-  await press(suggestion);
+  await pressControl(suggestion);
 }
 
 /** Jest has no touch system, so this starts at the row's callback for a recognized swipe. */
@@ -82,7 +82,7 @@ export async function swipeToDelete(name: string) {
   let row = await screen.findByText(name);
   while (!row.props.swipeGestureBegan) row = row.parent;
   await act(async () => row.props.swipeGestureBegan());
-  await press(`Delete ${name}`);
+  await pressControl(`Delete ${name}`);
 }
 
 export async function pullToRefresh() {
@@ -100,6 +100,10 @@ export async function expectCourses(...expectedCourses: Course[]) {
 
 export function getTeeTimeButtons() {
   return screen.queryAllByLabelText(teeTimeLabel);
+}
+
+export function expectTimesDisabled() {
+  for (const button of screen.getAllByLabelText(teeTimeLabel)) expect(button).toBeDisabled();
 }
 
 export function getTeeTimeLabels(): string[] {

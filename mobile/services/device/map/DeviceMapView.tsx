@@ -5,7 +5,7 @@ import MapView, { UrlTile } from 'react-native-maps';
 import { LocalSvg } from 'react-native-svg/css';
 import type { MapViewProps } from '../../types';
 import { createTileUrlTemplate } from './mapConfig';
-import { PinMarker } from './PinMarker';
+import { NativeMarker } from './NativeMarker';
 import { getBoundingRegion } from './region';
 
 const logoMargin = 8;
@@ -48,7 +48,7 @@ export function DeviceMapView(props: MapViewProps): ReactElement {
           shouldReplaceMapContent
         />
         {pins.map((pin) => (
-          <PinMarker key={pin.id} pin={pin} onPress={onPinPress} />
+          <NativeMarker key={pin.id} pin={pin} onPress={onPinPress} />
         ))}
       </MapView>
       <View

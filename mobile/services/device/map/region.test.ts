@@ -15,7 +15,7 @@ test('shows the surroundings of a single point', () => {
   expect(getBoundingRegion([{ lat: 36, lng: -5 }]).latitudeDelta).toBe(0.02);
 });
 
-test('takes the short way across the antimeridian', () => {
+test('spans the shorter arc across the antimeridian', () => {
   const region = getBoundingRegion([
     { lat: -17, lng: 179.9 },
     { lat: -17, lng: -179.7 },

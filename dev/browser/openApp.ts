@@ -1,6 +1,6 @@
 import type { Browser, BrowserContext, Page } from 'playwright-core';
-import { defaultPhoneState, type PhoneRecords, type PhoneState } from '../../fakes/phoneState';
-import type { PreviewOptions } from '../../preview/previewWindow';
+import { defaultPhoneState, type PhoneRecords, type PhoneState } from '../fakes/phoneState';
+import type { PreviewOptions } from '../preview/previewWindow';
 
 export const screens = {
   standard: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
@@ -82,12 +82,12 @@ export async function openApp(
     else await page.route(pattern, (route) => route.abort('internetdisconnected'));
   }
 
-  async function restart(path = '/'): Promise<void> {
+  async function restartApp(path = '/'): Promise<void> {
     await page.goto(origin + path);
   }
 
   await setApiReachable(options.phone?.isOnline ?? true);
-  await restart(options.path);
+  await restartApp(options.path);
 
   return {
     page,
@@ -99,7 +99,7 @@ export async function openApp(
     },
     resume: () => page.evaluate(() => window.phone.resume()),
     tapNotification: (path) => page.evaluate((value) => window.phone.tapNotification(value), path),
-    restart,
+    restart: restartApp,
     close: () => context.close(),
   };
 }

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express from 'express';
-import { launchChromium } from '../../scripts/launchChromium';
 import { previewDirectory } from './exportPreview';
+import { launchChromium } from './launchChromium';
 import { openApp, type AppOptions, type AppPage } from './openApp';
 
 export interface Preview {

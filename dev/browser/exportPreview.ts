@@ -1,7 +1,7 @@
 import path from 'node:path';
-import { runExpo } from '../../scripts/expoCli';
-import { findChromium } from '../../scripts/launchChromium';
-import { devDirectory, outputDirectory } from '../../scripts/paths';
+import { runExpo } from '../scripts/expoCli';
+import { devDirectory, outputDirectory } from '../scripts/paths';
+import { findChromium } from './launchChromium';
 
 export const previewDirectory = path.resolve(
   process.env.PREVIEW_DIRECTORY ?? path.join(outputDirectory, 'preview'),

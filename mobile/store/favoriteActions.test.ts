@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { buildCourses, buildFavorite, minuteMs, nowMs } from '@/test/support/builders';
 import { createFakeServices } from '@/test/support/createFakeServices';
 import { readStoredValue } from '@/test/support/storage';
-import { addFavorite, clearFavorites, removeFavorite } from './collections';
 import { createStore } from './createStore';
+import { addFavorite, clearFavorites, removeFavorite } from './favoriteActions';
 import { favoritesAdded } from './slices/favorites';
 
 /** Newest first. */

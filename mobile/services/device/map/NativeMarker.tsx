@@ -6,13 +6,13 @@ import type { MapPin } from '../../types';
 const redrawDurationMs = 500;
 const center = { x: 0.5, y: 0.5 };
 
-interface PinMarkerProps {
+interface NativeMarkerProps {
   pin: MapPin;
   onPress?: (pinId: string) => void;
 }
 
 /** Android redraws a tracked marker continuously, so tracking runs only after a content change. */
-export function PinMarker({ pin, onPress }: PinMarkerProps): ReactElement {
+export function NativeMarker({ pin, onPress }: NativeMarkerProps): ReactElement {
   const [drawnContentKey, setDrawnContentKey] = useState<string>();
 
   useEffect(() => {

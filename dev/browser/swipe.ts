@@ -5,7 +5,10 @@ const stepCount = 12;
 const frameMs = 16;
 
 /** Drags a finger from the center of `locator`. A mouse drag does not reach touch responders. */
-export async function swipe(locator: Locator, offset: { x?: number; y?: number }): Promise<void> {
+export async function swipeElement(
+  locator: Locator,
+  offset: { x?: number; y?: number },
+): Promise<void> {
   await locator.scrollIntoViewIfNeeded();
   const box = await locator.boundingBox();
   if (!box) throw new Error(`Cannot swipe ${locator}: it is not visible.`);
