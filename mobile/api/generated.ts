@@ -217,7 +217,7 @@ export type Place = {
   /** For kind "course", the course id. */
   id: string;
   name: string;
-  kind: 'city' | 'municipality' | 'province' | 'locality' | 'course';
+  kind: 'city' | 'municipality' | 'province' | 'region' | 'locality' | 'course';
   /** Distinguishes places of the same name. Empty when unknown. */
   region: string;
   country: string;

@@ -41,7 +41,7 @@ function describeGet({ replySchema, ...operation }: Operation): ZodOpenApiPathIt
 
 export const openApiDocument = createDocument({
   openapi: '3.1.0',
-  info: { title: 'Teeward API', version: '1.0.0' },
+  info: { title: 'Teeward API', version: '1.1.0' },
   paths: {
     '/courses': describeGet({
       operationId: 'listCourses',

@@ -4,7 +4,7 @@ export const placeSchema = z
   .object({
     id: z.string().describe('For kind "course", the course id.'),
     name: z.string(),
-    kind: z.enum(['city', 'municipality', 'province', 'locality', 'course']),
+    kind: z.enum(['city', 'municipality', 'province', 'region', 'locality', 'course']),
     region: z.string().describe('Distinguishes places of the same name. Empty when unknown.'),
     country: z.string(),
     countryCode: z.string(),

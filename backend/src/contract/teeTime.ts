@@ -25,4 +25,3 @@ export const courseAvailabilitySchema = z
   .meta({ id: 'CourseAvailability' });
 
 export type TeeTime = z.infer<typeof teeTimeSchema>;
-export type CourseAvailability = z.infer<typeof courseAvailabilitySchema>;

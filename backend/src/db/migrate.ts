@@ -5,14 +5,15 @@ import type { Queryable } from './queryable.ts';
 
 const migrationsDirectory = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-/** Applies the pending migrations and returns their names. */
-export async function runMigrations(databaseUrl: string): Promise<string[]> {
+/** Applies up to `maxCount` pending migrations and returns their names. */
+export async function runMigrations(databaseUrl: string, maxCount = Infinity): Promise<string[]> {
   // Imported on use, since every other command and the server only check for pending migrations.
   const { runner } = await import('node-pg-migrate');
   const migrations = await runner({
     databaseUrl,
     dir: migrationsDirectory,
     direction: 'up',
+    count: maxCount,
     migrationsTable: 'schema_migrations',
     advisoryLockMode: 'wait',
     log: () => {},

@@ -1,4 +1,5 @@
 import { Ajv2020 } from 'ajv/dist/2020.js';
+import addFormats from 'ajv-formats';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import committedDocument from '../../openapi.json' with { type: 'json' };
@@ -10,7 +11,7 @@ import { startTestServer } from '../support/testServer.ts';
 import { startFakeValhalla } from '../support/valhalla.ts';
 
 const database = useTestDatabase();
-const ajv = new Ajv2020({ strict: false });
+const ajv = addFormats(new Ajv2020({ strict: false }));
 
 const latitude = fc.oneof(fc.constant(36.72), fc.double({ min: -90, max: 90, noNaN: true }));
 const longitude = fc.oneof(fc.constant(-4.42), fc.double({ min: -180, max: 180, noNaN: true }));

@@ -35,6 +35,16 @@ describe('matching', () => {
     expect((await findSuggestions(query))[0].name).toBe(expectedName);
   });
 
+  test('a destination that is no division is found at its town', async () => {
+    expect(await findSuggestions('costa del sol')).toMatchObject([
+      { name: 'Costa del Sol', kind: 'region', region: 'Andalusia', lat: 36.51, lng: -4.89 },
+    ]);
+  });
+
+  test('a destination whose town is not imported is left out', async () => {
+    expect(await findSuggestions('algarve')).toEqual([]);
+  });
+
   test.each(['marbela', 'marbellla', 'mrabella', 'narbella', 'marbela spain'])(
     'the typo "%s" finds Marbella',
     async (query) => {

@@ -7,6 +7,7 @@ import { parseCourseFile } from '../../src/importers/courses/formats/parseCourse
 import { importCourses } from '../../src/importers/courses/importCourses.ts';
 import { openStreetMapCredit } from '../../src/importers/credits.ts';
 import { readInputText } from '../../src/importers/inputFile.ts';
+import { destinations } from '../../src/importers/places/destinationList.ts';
 import { readGazetteer } from '../../src/importers/places/geonames.ts';
 import { importPlaces } from '../../src/importers/places/importPlaces.ts';
 import { searchPlaces } from '../../src/placeSearch/searchPlaces.ts';
@@ -158,8 +159,14 @@ describe.skipIf(!dataDirectory)('the real catalogue', () => {
     ['sotogrande', { name: 'Sotogrande' }],
     ['11310', { name: 'Sotogrande' }],
     ['marbela', { name: 'Marbella' }],
+    ['majorca', { name: 'Mallorca', kind: 'region' }],
+    ['algarve portugal', { name: 'Algarve' }],
   ])('"%s" finds %j first', async (query, expectedFields) => {
     expect((await findSuggestions(query))[0]).toMatchObject(expectedFields);
+  });
+
+  test.each(destinations)('the destination "%s" is found first', async (name) => {
+    expect((await findSuggestions(name))[0]).toMatchObject({ name, kind: 'region' });
   });
 
   test('"st andrews" has the Scottish town among the first three', async () => {

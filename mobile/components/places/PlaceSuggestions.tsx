@@ -25,6 +25,7 @@ const kindIcons: Record<Place['kind'], IconName> = {
   municipality: 'location-outline',
   locality: 'location-outline',
   province: 'map-outline',
+  region: 'map-outline',
   course: 'golf-outline',
 };
 

@@ -1,0 +1,57 @@
+/** `areaCode` is a country code, with a first-level GeoNames code where the town's name repeats. */
+export type Destination = [
+  name: string,
+  townName: string,
+  areaCode: string,
+  ...otherNames: string[],
+];
+
+/**
+ * Coasts, islands and other golf destinations that are not administrative divisions. Each names the
+ * GeoNames town around which its courses are concentrated.
+ */
+export const destinations: Destination[] = [
+  ['Algarve', 'Vilamoura', 'PT'],
+  ['Costa de Prata', 'Óbidos', 'PT', 'Silver Coast'],
+  ['Costa del Sol', 'Marbella', 'ES'],
+  ['Costa de la Luz', 'Chiclana de la Frontera', 'ES'],
+  ['Costa Cálida', 'Torre-Pacheco', 'ES'],
+  ['Costa Blanca', 'Alicante', 'ES'],
+  ['Costa Daurada', 'Salou', 'ES', 'Costa Dorada'],
+  ['Costa Brava', 'Pals', 'ES'],
+  ['Mallorca', 'Palma', 'ES', 'Majorca'],
+  ['Menorca', 'Mercadal', 'ES', 'Minorca'],
+  ['Tenerife', 'Arona', 'ES'],
+  ['Gran Canaria', 'San Bartolomé de Tirajana', 'ES'],
+  ['Lanzarote', 'Arrecife', 'ES'],
+  ['Fuerteventura', 'Antigua', 'ES'],
+  ['French Riviera', 'Cannes', 'FR', "Côte d'Azur", 'Costa Azul'],
+  ['Lake Garda', 'Sirmione', 'IT', 'Lago di Garda', 'Lago de Garda'],
+  ['Lake Como', 'Como', 'IT', 'Lago di Como', 'Lago de Como'],
+  ['Costa Smeralda', 'Arzachena', 'IT'],
+  ['Lake District', 'Windermere', 'GB'],
+  ['Cotswolds', 'Cirencester', 'GB'],
+  ['Jersey', 'Saint Helier', 'JE'],
+  ['Isle of Man', 'Douglas', 'IM', 'Isla de Man'],
+  ['Cyprus', 'Paphos', 'CY', 'Chipre'],
+  ['Mauritius', 'Centre de Flacq', 'MU', 'Mauricio'],
+  ['Garden Route', 'George', 'ZA'],
+  ['Bermuda', 'Hamilton', 'BM', 'Bermudas'],
+  ['Barbados', 'Holetown', 'BB'],
+  ['Riviera Maya', 'Playa del Carmen', 'MX'],
+  ['Oahu', 'Pearl City', 'US.HI'],
+  ['Big Island', 'Waikoloa', 'US.HI', 'Hawaii Island'],
+  ['Coachella Valley', 'Palm Desert', 'US.CA'],
+  ['Monterey Peninsula', 'Monterey', 'US.CA'],
+  ['Napa Valley', 'Napa', 'US.CA'],
+  ['Lake Tahoe', 'Kings Beach', 'US.CA'],
+  ['Grand Strand', 'Myrtle Beach', 'US.SC'],
+  ['Sandhills', 'Pinehurst', 'US.NC'],
+  ['Outer Banks', 'Kitty Hawk', 'US.NC'],
+  ['Florida Keys', 'Marathon', 'US.FL'],
+  ['Long Island', 'Farmingdale', 'US.NY'],
+  ['The Hamptons', 'Southampton', 'US.NY'],
+  ['Cape Cod', 'Hyannis', 'US.MA'],
+  ['Vancouver Island', 'Victoria', 'CA.02'],
+  ['Okanagan Valley', 'Kelowna', 'CA.02'],
+];
