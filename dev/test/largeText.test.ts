@@ -6,7 +6,7 @@ import { setUpPreview } from './support/setUpPreview';
 
 const getPreview = setUpPreview();
 
-describe.each(['large', 'spanish-large'])('the largest font on a 320 pt screen (%s)', (variant) => {
+describe.each(['spanish-small', 'large', 'spanish-large'])('a 320 pt screen (%s)', (variant) => {
   test.each(scenes.filter((scene) => !scene.isMidSwipe))(
     'clips no text in $name',
     async (scene) => {

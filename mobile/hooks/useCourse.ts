@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useGetCourseQuery, type Course } from '@/api/generated';
+import { api, useGetCourseQuery, type Course } from '@/api/generated';
+import { selectFavorite } from '@/store/selectors/favorites';
 import { useAppSelector } from './useStore';
 
 export type CourseProblem = 'notFound' | 'offline' | 'unreachable';
@@ -7,24 +8,33 @@ export type CourseProblem = 'notFound' | 'offline' | 'unreachable';
 interface CourseLookup {
   course: Course | undefined;
   problem: CourseProblem | null;
+  /** Only for the problem `unreachable`. */
   retry: () => void;
 }
 
-/** Takes the course from the search results, or requests it. */
+/** Takes the course from the search results, or requests it. Meanwhile a favourite's copy is used. */
 export function useCourse(courseId: string): CourseLookup {
   const isOnline = useAppSelector((state) => state.device.isOnline);
   const listedCourse = useAppSelector((state) =>
     state.results.search?.courses.find((course) => course.id === courseId),
   );
-  const query = useGetCourseQuery(listedCourse ? skipToken : { id: courseId });
-  const course = listedCourse ?? query.currentData;
+  const storedCourse = useAppSelector((state) => selectFavorite(state, courseId)?.course);
+  const { currentData, error, isFetching } = api.endpoints.getCourse.useQueryState({
+    id: courseId,
+  });
+  // A request that starts offline could fail after the phone reconnects, and not be repeated.
+  const isRequested = !listedCourse && (isOnline || currentData !== undefined);
+  const { refetch } = useGetCourseQuery(isRequested ? { id: courseId } : skipToken);
+
+  const isNotFound = error !== undefined && 'status' in error && error.status === 404;
+  const course = listedCourse ?? (isNotFound ? undefined : (currentData ?? storedCourse));
 
   function getProblem(): CourseProblem | null {
     if (course) return null;
+    if (isNotFound) return 'notFound';
     if (!isOnline) return 'offline';
-    if (!query.error || query.isFetching) return null;
-    return 'status' in query.error && query.error.status === 404 ? 'notFound' : 'unreachable';
+    return error && !isFetching ? 'unreachable' : null;
   }
 
-  return { course, problem: getProblem(), retry: () => void query.refetch() };
+  return { course, problem: getProblem(), retry: () => void refetch() };
 }

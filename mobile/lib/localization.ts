@@ -6,6 +6,7 @@ import { createFormatters, type Formatters } from './format';
 export interface Localization extends Formatters {
   t: Translate;
   units: Units;
+  uses24HourClock: boolean;
 }
 
 /** Picks the first supported language, else English with the formats of the phone's region. */
@@ -27,5 +28,10 @@ export function createLocalization(
   const { uses24HourClock, usesMiles } = preferences;
   const units = chosenUnits ?? (usesMiles ? 'mi' : 'km');
   const t = createTranslate(language);
-  return { t, units, ...createFormatters({ locale, units, uses24HourClock, deviceTimeZone, t }) };
+  return {
+    t,
+    units,
+    uses24HourClock,
+    ...createFormatters({ locale, units, uses24HourClock, deviceTimeZone, t }),
+  };
 }

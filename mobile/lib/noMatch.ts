@@ -12,7 +12,7 @@ export type FilterReason =
 export type NoMatchExplanation =
   | { reason: FilterReason; change: Partial<DatedFilters>; startCount: number }
   | { reason: 'bookingNotOpen'; change: { date: string }; opensOn: string }
-  | { reason: 'noOpenTimes'; change: { date: string } | null };
+  | { reason: 'noOpenTimes' | 'noneLeftToday'; change: { date: string } | null };
 
 /** Lists the changes to try, the least disruptive first. */
 function listFilterChanges(filters: DatedFilters): [FilterReason, Partial<DatedFilters>][] {
@@ -55,7 +55,8 @@ export function explainNoMatch(
   }
 
   const hasNextDate = filters.date < getLastSearchDate(today);
-  return { reason: 'noOpenTimes', change: hasNextDate ? { date: addDays(filters.date, 1) } : null };
+  const reason = filters.date === today ? 'noneLeftToday' : 'noOpenTimes';
+  return { reason, change: hasNextDate ? { date: addDays(filters.date, 1) } : null };
 }
 
 /** True when the search is for today, and its window has passed or no course has a time left. */

@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import * as fc from 'fast-check';
+import { courses } from '@/test/stubApi/fixtures';
 import { buildCourses, buildFavorite, minuteMs, nowMs } from '@/test/support/builders';
 import { createFakeServices } from '@/test/support/createFakeServices';
 import { readStoredValue } from '@/test/support/storage';
@@ -43,11 +44,14 @@ test('each removal can be undone for 5 s', async () => {
 test('undoing a clear keeps a favourite that was added meanwhile', () => {
   const { store } = createStoreWithFavorites();
   store.dispatch(clearFavorites(favorites));
-  store.dispatch(addFavorite('new', 'New'));
+  store.dispatch(addFavorite(courses.cordoba));
 
   store.dispatch(getLatestUndoAction(store));
 
-  expect(store.getState().favorites).toMatchObject([{ courseId: 'new' }, ...favorites]);
+  expect(store.getState().favorites).toMatchObject([
+    { courseId: courses.cordoba.id },
+    ...favorites,
+  ]);
 });
 
 test('any quick series of removals and undos stores the remaining favourites in order', async () => {

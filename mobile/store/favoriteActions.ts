@@ -1,12 +1,14 @@
+import type { Course } from '@/api/generated';
 import { getTimestamp } from './clock';
 import { removeWithUndo } from './removeWithUndo';
 import { favoritesAdded, favoritesRemoved } from './slices/favorites';
 import type { FavoriteCourse } from './storage/schemas';
 import type { AppThunk } from './types';
 
-export function addFavorite(courseId: string, name: string): AppThunk<void> {
+export function addFavorite(course: Course): AppThunk<void> {
   return (dispatch, _getState, { services }) => {
-    dispatch(favoritesAdded([{ courseId, name, addedAt: getTimestamp(services) }]));
+    const addedAt = getTimestamp(services);
+    dispatch(favoritesAdded([{ courseId: course.id, name: course.name, addedAt, course }]));
   };
 }
 

@@ -6,7 +6,10 @@ export const fontFamilies = {
   semiBold: 'Inter_600SemiBold',
 };
 
-function defineStyle(font: keyof typeof fontFamilies, fontSize: number): TextStyle {
+function defineStyle(
+  font: keyof typeof fontFamilies,
+  fontSize: number,
+): TextStyle & { fontSize: number } {
   const lineHeightRatio = font === 'serif' ? 1.24 : 1.34;
   return {
     fontFamily: fontFamilies[font],

@@ -41,6 +41,7 @@ test.each([
     'display:-webkit-box;-webkit-box-orient:vertical;-webkit-line-clamp:2;overflow:clip;text-overflow:ellipsis',
     'truncated',
   ],
+  ['a word on two lines', 'width:60px', 'overflow-wrap:break-word', 'brokenWord'],
   ['a fixed height', 'width:100px;height:20px', '', 'overflowsAncestor'],
   ['a row wider than its parent', 'width:100px', 'width:max-content', 'overflowsAncestor'],
   ['text beyond the screen', 'position:fixed;left:250px;width:300px', '', 'outsideScreen'],

@@ -2,13 +2,15 @@ import type { Page } from 'playwright-core';
 
 export interface ClippedText {
   text: string;
-  reason: 'truncated' | 'overflowsAncestor' | 'outsideScreen';
+  reason: 'truncated' | 'overflowsAncestor' | 'outsideScreen' | 'brokenWord';
 }
 
 /** Runs in the page, so it can use nothing from outside its own body. */
 function measureText(): ClippedText[] {
   const tolerancePx = 1.5;
   const iconGlyphPattern = /^[\p{Private_Use}\s]*$/u;
+  /** A web or email address has no word boundaries, so it may break anywhere. */
+  const addressPattern = /[.@/]\p{L}/u;
   type Axis = 'x' | 'y';
 
   function isOutside(line: DOMRect, box: DOMRect, axis: Axis): boolean {
@@ -52,6 +54,16 @@ function measureText(): ClippedText[] {
     return boxes.some((line) => isOutside(line, screenBox, axis)) ? 'outsideScreen' : null;
   }
 
+  function hasBrokenWord(node: Node): boolean {
+    const range = document.createRange();
+    return [...(node.textContent ?? '').matchAll(/[^\s\-–]+/g)].some((word) => {
+      if (addressPattern.test(word[0])) return false;
+      range.setStart(node, word.index);
+      range.setEnd(node, word.index + word[0].length);
+      return [...range.getClientRects()].filter((line) => line.width > 0).length > 1;
+    });
+  }
+
   const findings: ClippedText[] = [];
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
@@ -61,11 +73,12 @@ function measureText(): ClippedText[] {
     if (!parent.checkVisibility({ opacityProperty: true, visibilityProperty: true })) continue;
     const reason = findReason(node, parent, 'x') ?? findReason(node, parent, 'y');
     if (reason) findings.push({ text, reason });
+    else if (hasBrokenWord(node)) findings.push({ text, reason: 'brokenWord' });
   }
   return findings;
 }
 
-/** Lists rendered text that is truncated, or that leaves an ancestor's box or the screen. */
+/** Lists rendered text that is truncated, breaks inside a word, or leaves an ancestor's box or the screen. */
 export async function findClippedText(page: Page): Promise<ClippedText[]> {
   await page.evaluate(() => document.fonts.ready);
   return page.evaluate(measureText);

@@ -5,7 +5,7 @@ import { DiamondRule } from '@/components/ui/DiamondRule';
 import { Column } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/hooks/useLocalization';
-import { joinText } from '@/lib/joinText';
+import { joinSummary } from '@/lib/joinText';
 import { getLocalDate, getLocalTime, type Slot } from '@/lib/slots';
 import { spacing } from '@/theme/tokens';
 
@@ -19,12 +19,12 @@ interface SlotSummaryProps {
 export function SlotSummary({ slot, course, spotsOpen, isGone }: SlotSummaryProps): ReactNode {
   const { t, formatTime, formatLongDate, formatTimeZone } = useLocalization();
   const date = getLocalDate(slot);
-  const facts = joinText([
+  const facts = joinSummary([
     formatLongDate(date),
     t('common.holes', { count: slot.holes }),
     spotsOpen !== undefined && t('teeTime.open', { count: spotsOpen }),
   ]);
-  const note = joinText([slot.sideName, formatTimeZone(course.timezone, date)]);
+  const note = joinSummary([slot.sideName, formatTimeZone(course.timezone, date)]);
 
   return (
     <Column gap="md">

@@ -26,6 +26,7 @@ function LeaveBy({ slot, course }: SlotTimingProps): ReactNode {
   const time = formatInstant(leaveByMs, origin.timezone);
   return (
     <IconText
+      isCentered
       icon="car-outline"
       text={leaveByMs > nowMs ? t('booking.leaveBy', { time }) : t('booking.leaveNow')}
     />
@@ -44,9 +45,13 @@ export function SlotTiming({ slot, course }: SlotTimingProps): ReactNode {
   return (
     <Row wraps gap="md" style={styles.timing}>
       <LeaveBy slot={slot} course={course} />
-      <IconText icon="flag-outline" text={t('booking.finishAbout', { time: finishTime })} />
+      <IconText
+        isCentered
+        icon="flag-outline"
+        text={t('booking.finishAbout', { time: finishTime })}
+      />
       {!finishesInDaylight(slot, course, daylight) && (
-        <IconText icon="moon" color="accent" text={darknessWarning} />
+        <IconText isCentered icon="moon" color="accent" text={darknessWarning} />
       )}
     </Row>
   );

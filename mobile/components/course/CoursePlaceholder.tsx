@@ -44,7 +44,11 @@ export function CoursePlaceholder({ problem, onRetry }: CoursePlaceholderProps):
       icon="cloud-offline-outline"
       title={t(`connection.${problem}.title`)}
       body={t(`connection.${problem}.body`)}
-      actions={onRetry ? [{ title: t('common.retry'), onPress: onRetry }, goBack] : [goBack]}
+      actions={
+        problem === 'unreachable' && onRetry
+          ? [{ title: t('common.retry'), onPress: onRetry }, goBack]
+          : [goBack]
+      }
     />
   );
 }

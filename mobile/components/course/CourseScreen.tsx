@@ -7,9 +7,11 @@ import { Fill, Row } from '@/components/ui/Stacks';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useCourse } from '@/hooks/useCourse';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useAppDispatch } from '@/hooks/useStore';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { courseParamsSchema } from '@/lib/routes';
+import { addFavorite, removeFavorite } from '@/store/favoriteActions';
 import { shareCourse } from '@/store/handOffs';
+import { selectFavorite } from '@/store/selectors/favorites';
 import { spacing } from '@/theme/tokens';
 import { CourseDetails } from './CourseDetails';
 import { CoursePlaceholder } from './CoursePlaceholder';
@@ -21,6 +23,7 @@ export function CourseScreen(): ReactNode {
   const { t } = useLocalization();
   const { id, date } = courseParamsSchema.parse(useLocalSearchParams());
   const { course, problem, retry } = useCourse(id);
+  const favorite = useAppSelector((state) => selectFavorite(state, id));
 
   return (
     <Screen>
@@ -35,7 +38,11 @@ export function CourseScreen(): ReactNode {
               label={t('course.share')}
               onPress={() => void dispatch(shareCourse(course))}
             />
-            <FavoriteButton courseId={course.id} name={course.name} />
+            <FavoriteButton
+              name={course.name}
+              isFavorite={favorite !== undefined}
+              onToggle={() => dispatch(favorite ? removeFavorite(favorite) : addFavorite(course))}
+            />
           </>
         )}
       </Row>

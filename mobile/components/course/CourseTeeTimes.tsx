@@ -16,7 +16,7 @@ import { getDaylight } from '@/lib/daylight';
 import { groupByDayPart, type DayPartGroup } from '@/lib/dayParts';
 import { describeTimeFilters } from '@/lib/descriptions';
 import { noTimeLimits, type DatedFilters } from '@/lib/filters';
-import { joinText } from '@/lib/joinText';
+import { joinSummary } from '@/lib/joinText';
 import type { CourseMatches } from '@/lib/results';
 import { getFullRoundHoles } from '@/lib/slots';
 
@@ -83,7 +83,7 @@ function AvailableTimes({
       <Card>
         <Text variant="secondary" color="textMuted">
           {t('course.alertOffer', {
-            filters: joinText(describeTimeFilters(filters, localization)),
+            filters: joinSummary(describeTimeFilters(filters, localization)),
           })}
         </Text>
         <AlertButton course={course} filters={filters} currentMatches={teeTimes} />

@@ -1,29 +1,29 @@
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useServices } from '@/services/ServicesContext';
-import { addFavorite, removeFavorite } from '@/store/favoriteActions';
 
-export function FavoriteButton({ courseId, name }: { courseId: string; name: string }): ReactNode {
-  const dispatch = useAppDispatch();
+interface FavoriteButtonProps {
+  name: string;
+  isFavorite: boolean;
+  onToggle: () => void;
+}
+
+export function FavoriteButton({ name, isFavorite, onToggle }: FavoriteButtonProps): ReactNode {
   const { t } = useLocalization();
   const { playSelectionHaptic } = useServices();
-  const favorite = useAppSelector((state) =>
-    state.favorites.find((item) => item.courseId === courseId),
-  );
 
-  function toggleFavorite(): void {
+  function handlePress(): void {
     playSelectionHaptic();
-    dispatch(favorite ? removeFavorite(favorite) : addFavorite(courseId, name));
+    onToggle();
   }
 
   return (
     <IconButton
-      icon={favorite ? 'star' : 'star-outline'}
+      icon={isFavorite ? 'star' : 'star-outline'}
       size={24}
-      label={t(favorite ? 'favorites.remove' : 'favorites.add', { name })}
-      onPress={toggleFavorite}
+      label={t(isFavorite ? 'favorites.remove' : 'favorites.add', { name })}
+      onPress={handlePress}
     />
   );
 }

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch } from '@/hooks/useStore';
 import { describeTimeFilters } from '@/lib/descriptions';
-import { joinText } from '@/lib/joinText';
+import { joinSummary } from '@/lib/joinText';
 import { createManualOrigin } from '@/lib/origin';
 import { buildCoursePath } from '@/lib/routes';
 import { removeAlert } from '@/store/alertActions';
@@ -44,7 +44,7 @@ function AlertRow({ alert }: { alert: Alert }): ReactNode {
       <ListRow
         icon="notifications"
         title={name}
-        subtitle={joinText([
+        subtitle={joinSummary([
           formatShortDate(filters.date),
           ...describeTimeFilters(filters, localization),
         ])}

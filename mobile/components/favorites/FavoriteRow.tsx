@@ -23,6 +23,7 @@ import { buildCoursePath } from '@/lib/routes';
 import { removeFavorite } from '@/store/favoriteActions';
 import { selectSearchDate } from '@/store/selectors/search';
 import type { FavoriteCourse } from '@/store/storage/schemas';
+import { minTouchSize } from '@/theme/tokens';
 
 /** "Today" is today at the course, which can be in another time zone than the search. */
 function NextTimes({ course }: { course: Course }): ReactNode {
@@ -49,20 +50,23 @@ export function FavoriteRow({ favorite }: { favorite: FavoriteCourse }): ReactNo
   const { courseId, name } = favorite;
   const { course, problem, retry } = useCourse(courseId);
   const openCourse = (): void => router.navigate(buildCoursePath(courseId));
+  const deleteFavorite = (): void => dispatch(removeFavorite(favorite));
 
   return (
     <RowGroup>
-      <SwipeToDelete name={name} onDelete={() => dispatch(removeFavorite(favorite))}>
+      <SwipeToDelete name={name} onDelete={deleteFavorite}>
         <Card style={styles.card} onPress={openCourse}>
           <Row style={styles.heading}>
             <Fill>
               {course ? (
-                <CourseHeading course={course} onPress={openCourse} />
+                <CourseHeading course={course} reservedWidth={minTouchSize} onPress={openCourse} />
               ) : (
-                <Text variant="heading">{name}</Text>
+                <Text variant="heading" reservedWidth={minTouchSize}>
+                  {name}
+                </Text>
               )}
             </Fill>
-            <FavoriteButton courseId={courseId} name={name} />
+            <FavoriteButton name={name} isFavorite onToggle={deleteFavorite} />
           </Row>
           {course && <NextTimes course={course} />}
           {!course && !problem && <TeeTimeGridSkeleton />}

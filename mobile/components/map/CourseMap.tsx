@@ -11,7 +11,6 @@ import type { MapViewProps } from '@/services/types';
 import { openWebPage } from '@/store/handOffs';
 import { createThemedStyles, useThemeScheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
-import { maxMapFontScale } from './PinMarker';
 
 /** Mapbox's terms require these three links on every map. */
 const attributions = [
@@ -19,6 +18,9 @@ const attributions = [
   { key: 'map.openStreetMap', url: 'https://www.openstreetmap.org/copyright' },
   { key: 'map.improve', url: 'https://apps.mapbox.com/feedback/' },
 ] as const;
+
+/** At a larger size the links would cover the map. */
+const maxAttributionFontScale = 1.1;
 
 function Attribution(): ReactNode {
   const styles = useStyles();
@@ -37,7 +39,7 @@ function Attribution(): ReactNode {
           <Text
             variant="caption"
             color="textMuted"
-            maxFontSizeMultiplier={maxMapFontScale}
+            maxFontSizeMultiplier={maxAttributionFontScale}
             style={styles.linkText}
           >
             {t(key)}
@@ -94,6 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
   attribution: { alignSelf: 'flex-start', rowGap: 0, paddingHorizontal: spacing.sm },
   link: { justifyContent: 'flex-start', paddingTop: spacing.sm },
   linkText: {
+    fontSize: 10,
     overflow: 'hidden',
     paddingHorizontal: spacing.xs,
     borderRadius: radii.badge,

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { createThemedStyles } from '@/theme/ThemeContext';
 
 /** Larger text would cover the map. The card below it repeats a pin's time at full size. */
-export const maxMapFontScale = 1.3;
+const maxPinFontScale = 1.3;
 
 interface PinMarkerProps {
   /** The first matching tee time. Without one the pin is a grey dot. */
@@ -22,7 +22,7 @@ export function PinMarker({ time, isSelected }: PinMarkerProps): ReactNode {
           <Text
             variant="secondaryStrong"
             color="onAccentFill"
-            maxFontSizeMultiplier={maxMapFontScale}
+            maxFontSizeMultiplier={maxPinFontScale}
           >
             {time}
           </Text>

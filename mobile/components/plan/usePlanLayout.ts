@@ -1,6 +1,6 @@
+import { useHasScrollingHeader } from '@/components/search/useHasScrollingHeader';
 import { cardInset } from '@/components/ui/Card';
 import { useColumnCount } from '@/components/ui/Grid';
-import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectHighestPrice } from '@/store/selectors/results';
@@ -14,8 +14,8 @@ export const planCellGap = 6;
 
 /**
  * - `table`: one row of days per course, under a shared row of day names.
- * - `grid`: too many days for one row, so each cell names its day.
- * - `list`: one day per line, for large text.
+ * - `grid`: each cell names its day, since the days need several rows or the header scrolls away.
+ * - `list`: one day per line, where large text leaves room for no more.
  */
 export interface PlanLayout {
   kind: 'table' | 'grid' | 'list';
@@ -23,7 +23,7 @@ export interface PlanLayout {
 }
 
 export function usePlanLayout(dayCount: number): PlanLayout {
-  const { isLargeText } = useLayout();
+  const hasScrollingHeader = useHasScrollingHeader();
   const { formatMoney } = useLocalization();
   const priceLength = useAppSelector((state) => {
     const highestPrice = selectHighestPrice(state);
@@ -31,7 +31,8 @@ export function usePlanLayout(dayCount: number): PlanLayout {
   });
   const cellWidth = Math.max(minCellWidth, priceLength * priceCharacterWidth + planCellGap);
   const fittingCount = useColumnCount(cellWidth, dayCount, cardInset);
-  if (isLargeText) return { kind: 'list', columnCount: 1 };
-  if (fittingCount === dayCount) return { kind: 'table', columnCount: dayCount };
+  if (fittingCount === dayCount && !hasScrollingHeader)
+    return { kind: 'table', columnCount: dayCount };
+  if (fittingCount === 1) return { kind: 'list', columnCount: 1 };
   return { kind: 'grid', columnCount: Math.ceil(dayCount / Math.ceil(dayCount / fittingCount)) };
 }

@@ -4,11 +4,12 @@ import { SearchStatus } from '@/components/search/SearchStatus';
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Column, Fill, Row } from '@/components/ui/Stacks';
-import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { sortOrders } from '@/lib/sorting';
+import { selectHasNoCoursesToShow } from '@/store/selectors/results';
 import { sortOrderChosen } from '@/store/slices/search';
+import { useLayout } from '@/theme/LayoutContext';
 import { SearchAlertButton } from './SearchAlertButton';
 
 interface ResultsHeaderProps {
@@ -22,6 +23,7 @@ export function ResultsHeader({ isMapShown, onToggleMap }: ResultsHeaderProps): 
   const { isLargeText } = useLayout();
   const origin = useAppSelector((state) => state.search.origin);
   const sortOrder = useAppSelector((state) => state.search.sortOrder);
+  const hasListControls = !useAppSelector(selectHasNoCoursesToShow);
 
   const sortControl = (
     <SegmentedControl
@@ -39,20 +41,21 @@ export function ResultsHeader({ isMapShown, onToggleMap }: ResultsHeaderProps): 
       onPress={onToggleMap}
     />
   );
+  const listControls = isLargeText ? (
+    <Column>
+      {sortControl}
+      {mapToggle}
+    </Column>
+  ) : (
+    <Row>
+      <Fill>{sortControl}</Fill>
+      {mapToggle}
+    </Row>
+  );
 
   return (
     <SearchHeader mode="results" accessory={origin && <SearchAlertButton origin={origin} />}>
-      {isLargeText ? (
-        <Column>
-          {sortControl}
-          {mapToggle}
-        </Column>
-      ) : (
-        <Row>
-          <Fill>{sortControl}</Fill>
-          {mapToggle}
-        </Row>
-      )}
+      {hasListControls && listControls}
       <SearchStatus />
     </SearchHeader>
   );

@@ -5,20 +5,27 @@ import { AccentBadge, Tag } from '@/components/ui/Badges';
 import { Column, Fill, Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
 import { describeCourseTags } from '@/lib/descriptions';
 import type { Distance } from '@/lib/distance';
 import { joinText } from '@/lib/joinText';
+import { useLayout } from '@/theme/LayoutContext';
 
 interface CourseHeadingProps {
   course: Course;
   distance?: Distance;
+  /** The width of a control beside the heading. */
+  reservedWidth?: number;
   onPress: () => void;
 }
 
 /** The top of a course card: name, town, type and distance. */
-export function CourseHeading({ course, distance, onPress }: CourseHeadingProps): ReactNode {
+export function CourseHeading({
+  course,
+  distance,
+  reservedWidth,
+  onPress,
+}: CourseHeadingProps): ReactNode {
   const localization = useLocalization();
   const { formatDistance, formatSpokenDistance } = localization;
   const { isLargeText } = useLayout();
@@ -35,7 +42,7 @@ export function CourseHeading({ course, distance, onPress }: CourseHeadingProps)
       <Column gap="xs">
         <Row style={styles.nameRow}>
           <Fill>
-            <Text testID="course-name" variant="heading">
+            <Text testID="course-name" variant="heading" reservedWidth={reservedWidth}>
               {course.name}
             </Text>
           </Fill>
@@ -43,7 +50,7 @@ export function CourseHeading({ course, distance, onPress }: CourseHeadingProps)
         </Row>
         <Row wraps>
           {town ? (
-            <Text variant="secondary" color="textMuted">
+            <Text variant="secondary" color="textMuted" reservedWidth={reservedWidth}>
               {town}
             </Text>
           ) : null}

@@ -5,7 +5,7 @@ import { Tile } from '@/components/ui/Tile';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/hooks/useStore';
 import { describeCourseFilters, describeDate, describeTimeFilters } from '@/lib/descriptions';
-import { joinText } from '@/lib/joinText';
+import { joinSummary } from '@/lib/joinText';
 import { selectMatchCriteria } from '@/store/selectors/results';
 import { selectDatedFilters, selectPlanDates, selectToday } from '@/store/selectors/search';
 
@@ -20,7 +20,7 @@ export function FilterSummary({ mode }: { mode: 'results' | 'plan' | 'favorites'
   const today = useAppSelector(selectToday);
   const lastPlanDate = useAppSelector(selectPlanDates).at(-1) ?? filters.date;
 
-  const summary = joinText([
+  const summary = joinSummary([
     mode === 'plan' && lastPlanDate !== filters.date
       ? formatDateRange(filters.date, lastPlanDate)
       : describeDate(filters.date, today, localization),

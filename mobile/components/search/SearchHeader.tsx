@@ -10,7 +10,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/hooks/useStore';
 import { describeOrigin } from '@/lib/descriptions';
 import { selectShownSearch } from '@/store/selectors/results';
-import { spacing } from '@/theme/tokens';
+import { minTouchSize, spacing } from '@/theme/tokens';
 import { ConnectionBanner } from './ConnectionBanner';
 import { FilterSummary } from './FilterSummary';
 
@@ -46,7 +46,9 @@ export function SearchHeader({ mode, accessory, children }: SearchHeaderProps): 
               text={t(`search.eyebrow.${mode}`)}
             />
             <Row>
-              <Text variant="title">{place}</Text>
+              <Text variant="title" reservedWidth={minTouchSize}>
+                {place}
+              </Text>
               <Icon name="chevron-down" size={20} />
             </Row>
           </Touchable>

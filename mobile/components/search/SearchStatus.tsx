@@ -3,11 +3,10 @@ import { View } from 'react-native';
 import { StatusDot } from '@/components/ui/Badges';
 import { Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
-import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppSelector } from '@/hooks/useStore';
 import { describeOrigin } from '@/lib/descriptions';
-import { joinText } from '@/lib/joinText';
+import { joinSummary } from '@/lib/joinText';
 import {
   selectIsDisconnected,
   selectSearchProgress,
@@ -32,7 +31,7 @@ function SavedStatus({ search }: { search: LoadedSearch }): ReactNode {
   const nowMs = useAppSelector(selectNowMs);
   const { oldestFetchMs } = useAppSelector(selectSearchProgress);
   const isDeviceOrigin = search.origin.source === 'device';
-  const text = joinText([
+  const text = joinSummary([
     t('results.saved', { age: formatAge(nowMs - (oldestFetchMs ?? search.loadedAtMs)) }),
     isDeviceOrigin ? t('results.lastLocation') : describeOrigin(search.origin, localization),
     formatShortDate(search.filters.date),
@@ -43,7 +42,6 @@ function SavedStatus({ search }: { search: LoadedSearch }): ReactNode {
 function LiveStatus(): ReactNode {
   const styles = useStyles();
   const { t, formatAge } = useLocalization();
-  const { isLargeText } = useLayout();
   const nowMs = useAppSelector(selectNowMs);
   const { courseCount, liveCount, pendingCount, availableCount, oldestFetchMs } =
     useAppSelector(selectSearchProgress);
@@ -61,7 +59,7 @@ function LiveStatus(): ReactNode {
     );
   }
 
-  const text = joinText([
+  const text = joinSummary([
     liveCount > 0
       ? t('results.withTimes', { availableCount, count: courseCount })
       : t('results.contactOnly', { count: courseCount }),
@@ -69,7 +67,7 @@ function LiveStatus(): ReactNode {
   ]);
   return (
     <Row>
-      {!isLargeText && <StatusDot isLive={availableCount > 0} />}
+      <StatusDot isLive={availableCount > 0} />
       <StatusText text={text} />
     </Row>
   );

@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/theme/LayoutContext';
 
 const minHeightForFixedHeader = 640;
 

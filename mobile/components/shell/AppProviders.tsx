@@ -7,6 +7,7 @@ import { ServicesContext } from '@/services/ServicesContext';
 import type { Services } from '@/services/types';
 import type { AppStore } from '@/store/createStore';
 import { startApp } from '@/store/lifecycle';
+import { LayoutProvider } from '@/theme/LayoutContext';
 import { ThemeContext } from '@/theme/ThemeContext';
 
 export interface AppProps {
@@ -34,7 +35,9 @@ export function AppProviders({
     <GestureHandlerRootView style={styles.root}>
       <ServicesContext value={services}>
         <Provider store={store}>
-          <StartedApp>{children}</StartedApp>
+          <LayoutProvider>
+            <StartedApp>{children}</StartedApp>
+          </LayoutProvider>
         </Provider>
       </ServicesContext>
     </GestureHandlerRootView>

@@ -10,8 +10,8 @@ import {
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
 import { useServices } from '@/services/ServicesContext';
+import { useLayout } from '@/theme/LayoutContext';
 import { useColors, useThemeScheme } from '@/theme/ThemeContext';
 import { radii } from '@/theme/tokens';
 import { NoticeHost } from './NoticeHost';

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Course } from '@/api/generated';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconText } from '@/components/ui/IconText';
-import { Fill, Row, SplitRow } from '@/components/ui/Stacks';
+import { Fill, Row } from '@/components/ui/Stacks';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { listBookingMethods } from '@/lib/links';
@@ -18,7 +19,7 @@ export function ContactOnlyHint({ course }: { course: Course }): ReactNode {
 
   if (listBookingMethods(course).every((method) => method.kind === 'walkIn')) {
     return (
-      <SplitRow>
+      <Row wraps style={styles.walkInRow}>
         <IconText icon="walk-outline" variant="body" text={t('contact.askAtCourse')} />
         <Button
           variant="compact"
@@ -26,7 +27,7 @@ export function ContactOnlyHint({ course }: { course: Course }): ReactNode {
           title={t('contact.buttons.walkIn')}
           onPress={() => void dispatch(openDirections(course))}
         />
-      </SplitRow>
+      </Row>
     );
   }
   return (
@@ -85,3 +86,5 @@ export function UnavailableActions({ course, date }: { course: Course; date: str
     </>
   );
 }
+
+const styles = StyleSheet.create({ walkInRow: { justifyContent: 'space-between' } });

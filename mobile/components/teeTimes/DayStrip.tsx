@@ -2,10 +2,10 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
-import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
 import { joinText } from '@/lib/joinText';
 import { useServices } from '@/services/ServicesContext';
+import { useLayout } from '@/theme/LayoutContext';
 import { spacing } from '@/theme/tokens';
 
 const minDayWidth = 66;

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Course, TeeTime } from '@/api/generated';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stacks';
@@ -12,6 +12,7 @@ import { joinText } from '@/lib/joinText';
 import { getPrice } from '@/lib/prices';
 import { getFullRoundHoles, getLocalTime } from '@/lib/slots';
 import { selectIsDisconnected } from '@/store/selectors/results';
+import { spacing } from '@/theme/tokens';
 
 interface TeeTimeChipProps {
   teeTime: TeeTime;
@@ -53,15 +54,16 @@ export function TeeTimeChip({
         <Text variant="time">{formatTime(getLocalTime(teeTime))}</Text>
         {endsAfterSunset && <Icon name="moon" size={11} color="textMuted" />}
       </Row>
-      <Text variant="caption" color="textMuted">
+      <View style={styles.priceRow}>
         {price && (
           <Text variant="captionStrong" color="accent">
             {formatMoney(price)}
           </Text>
         )}
-        {price && ' · '}
-        {t('teeTime.open', { count: teeTime.spotsOpen })}
-      </Text>
+        <Text variant="caption" color="textMuted">
+          {t('teeTime.open', { count: teeTime.spotsOpen })}
+        </Text>
+      </View>
       {note ? (
         <Text variant="caption" color="textMuted">
           {note}
@@ -72,6 +74,12 @@ export function TeeTimeChip({
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, justifyContent: 'flex-start', paddingLeft: 9, paddingRight: 5 },
+  chip: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: spacing.sm },
   timeRow: { justifyContent: 'space-between' },
+  priceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

@@ -4,13 +4,20 @@ import type { Course, TeeTime } from '@/api/generated';
 import { cardInset } from '@/components/ui/Card';
 import { Grid, useColumnCount } from '@/components/ui/Grid';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useLocalization } from '@/hooks/useLocalization';
 import { finishesInDaylight, getDaylight } from '@/lib/daylight';
 import { buildTeeTimePath } from '@/lib/routes';
 import { getLocalDate } from '@/lib/slots';
 import { TeeTimeChip } from './TeeTimeChip';
 
-const minChipWidth = 100;
+const minChipWidths = { clock24Hour: 82, clock12Hour: 100 };
 const maxColumnCount = 3;
+
+function useChipColumnCount(): number {
+  const { uses24HourClock } = useLocalization();
+  const minChipWidth = uses24HourClock ? minChipWidths.clock24Hour : minChipWidths.clock12Hour;
+  return useColumnCount(minChipWidth, maxColumnCount, cardInset);
+}
 
 interface TeeTimeGridProps {
   /** All of one date. */
@@ -23,7 +30,7 @@ interface TeeTimeGridProps {
 
 export function TeeTimeGrid({ teeTimes, course, players, onSelect }: TeeTimeGridProps): ReactNode {
   const router = useRouter();
-  const columnCount = useColumnCount(minChipWidth, maxColumnCount, cardInset);
+  const columnCount = useChipColumnCount();
   if (!teeTimes[0]) return null;
 
   const daylight = getDaylight(course, getLocalDate(teeTimes[0]));
@@ -47,7 +54,7 @@ export function TeeTimeGrid({ teeTimes, course, players, onSelect }: TeeTimeGrid
 }
 
 export function TeeTimeGridSkeleton({ rowCount = 1 }: { rowCount?: number }): ReactNode {
-  const columnCount = useColumnCount(minChipWidth, maxColumnCount, cardInset);
+  const columnCount = useChipColumnCount();
   return (
     <Grid columnCount={columnCount}>
       {Array.from({ length: rowCount * columnCount }, (_, index) => (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '@/theme/LayoutContext';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 import { Text } from './Text';
@@ -26,8 +27,11 @@ export function AccentBadge({ text }: { text: string }): ReactNode {
   );
 }
 
+/** Accompanies text that says the same, so it is left out at large text. */
 export function StatusDot({ isLive }: { isLive: boolean }): ReactNode {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
+  if (isLargeText) return null;
   return <View style={[styles.dot, isLive && styles.liveDot]} />;
 }
 

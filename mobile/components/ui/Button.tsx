@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/theme/LayoutContext';
 import { createThemedStyles, useColors } from '@/theme/ThemeContext';
 import { radii, spacing, type ColorName } from '@/theme/tokens';
 import type { TextVariant } from '@/theme/typography';

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/theme/LayoutContext';
 import { useColors } from '@/theme/ThemeContext';
 import type { ColorName } from '@/theme/tokens';
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/theme/LayoutContext';
 import type { ColorName } from '@/theme/tokens';
 import type { TextVariant } from '@/theme/typography';
 import { Icon, type IconName } from './Icon';
@@ -12,6 +12,7 @@ interface IconTextProps {
   variant?: TextVariant;
   color?: ColorName;
   iconColor?: ColorName;
+  isCentered?: boolean;
 }
 
 /** At large text the icon is left out, which gives the words the whole width. */
@@ -21,12 +22,13 @@ export function IconText({
   variant = 'secondary',
   color = 'textMuted',
   iconColor = color,
+  isCentered,
 }: IconTextProps): ReactNode {
   const { isLargeText } = useLayout();
   return (
     <Row>
       {!isLargeText && <Icon name={icon} size={16} color={iconColor} />}
-      <Text variant={variant} color={color}>
+      <Text variant={variant} color={color} isCentered={isCentered}>
         {text}
       </Text>
     </Row>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
 import { joinText } from '@/lib/joinText';
+import { useLayout } from '@/theme/LayoutContext';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { spacing, type ColorName } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';

@@ -1,14 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
 import { useServices } from '@/services/ServicesContext';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** Titles up to this long, such as player counts, fit side by side at any text size. */
-const maxShortTitleLength = 1;
 
 interface Segment<Value> {
   value: Value;
@@ -33,8 +29,6 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   const { playSelectionHaptic } = useServices();
-  const { isLargeText } = useLayout();
-  const isStacked = isLargeText && segments.some(({ title }) => title.length > maxShortTitleLength);
 
   function selectSegment(selectedValue: Value): void {
     playSelectionHaptic();
@@ -42,7 +36,7 @@ export function SegmentedControl<Value>({
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, !isStacked && styles.row]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map((segment) => {
         const isSelected = segment.value === value;
         return (
@@ -53,7 +47,7 @@ export function SegmentedControl<Value>({
             aria-checked={isSelected}
             disabled={segment.isDisabled}
             onPress={() => selectSegment(segment.value)}
-            style={[styles.segment, !isStacked && styles.rowSegment]}
+            style={styles.segment}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Text variant="control" color={isSelected ? 'onAccentFill' : 'textMuted'} isCentered>
@@ -69,14 +63,14 @@ export function SegmentedControl<Value>({
 
 const useStyles = createThemedStyles((colors) => ({
   track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     borderWidth: 1,
     borderRadius: radii.chip,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  row: { flexDirection: 'row' },
-  segment: { padding: 3, minWidth: 0 },
-  rowSegment: { flexGrow: 1, flexShrink: 1 },
+  segment: { flexGrow: 1, maxWidth: '100%', minWidth: 0, padding: 3 },
   thumb: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: 7 },
   selectedThumb: { backgroundColor: colors.accentFill },
 }));

@@ -6,7 +6,7 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/theme/LayoutContext';
 import { useColors } from '@/theme/ThemeContext';
 import { radii } from '@/theme/tokens';
 
@@ -22,13 +22,13 @@ interface SkeletonProps {
 export function Skeleton({ height, width }: SkeletonProps): ReactNode {
   const colors = useColors();
   const { fontScale } = useLayout();
-  const opacity = useSharedValue(0.55);
+  const opacity = useSharedValue(0.4);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(1, { duration: pulseDurationMs }), -1, true));
+    opacity.set(withRepeat(withTiming(0.8, { duration: pulseDurationMs }), -1, true));
   }, [opacity]);
 
   const shape = { width, height: height * fontScale, borderRadius: radii.chip };
-  return <Animated.View style={[shape, { backgroundColor: colors.raised }, pulseStyle]} />;
+  return <Animated.View style={[shape, { backgroundColor: colors.border }, pulseStyle]} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/theme/LayoutContext';
 import { spacing } from '@/theme/tokens';
 
 interface StackProps extends ViewProps {

@@ -29,7 +29,7 @@ export function StateMessage({ icon, title, body, actions = [] }: StateMessagePr
         {title}
       </Text>
       {body ? (
-        <Text color="textMuted" isCentered style={styles.body}>
+        <Text color="textMuted" isCentered>
           {body}
         </Text>
       ) : null}
@@ -58,6 +58,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: 36,
     backgroundColor: colors.accentTint,
   },
-  body: { paddingHorizontal: spacing.sm },
   actions: { alignSelf: 'stretch', marginTop: spacing.sm },
 }));

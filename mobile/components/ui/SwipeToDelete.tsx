@@ -1,8 +1,8 @@
 import { useState, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SwipeRow as UntypedChildrenSwipeRow } from 'react-native-swipe-list-view';
-import { useLayout } from '@/hooks/useLayout';
 import { useLocalization } from '@/hooks/useLocalization';
+import { useLayout } from '@/theme/LayoutContext';
 import { createThemedStyles } from '@/theme/ThemeContext';
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useLayout } from '@/hooks/useLayout';
+import { useLayout } from '@/theme/LayoutContext';
 import { createThemedStyles, useColors, useThemeScheme } from '@/theme/ThemeContext';
 import { radii, spacing } from '@/theme/tokens';
 import { fontFamilies } from '@/theme/typography';

@@ -7,7 +7,12 @@ import { sortResults } from '@/lib/sorting';
 import { getAvailabilityKey } from '../slices/availability';
 import type { LoadedSearch } from '../slices/results';
 import type { RootState } from '../types';
-import { selectDatedFilters, selectIsSearchAreaLoaded, selectNowMs } from './search';
+import {
+  selectDatedFilters,
+  selectIsSearchAreaLoaded,
+  selectLocationProblem,
+  selectNowMs,
+} from './search';
 
 export type ConnectionProblem = 'offline' | 'unreachable';
 
@@ -29,6 +34,13 @@ export function selectShownSearch(state: RootState): LoadedSearch | null {
 
   const isOutdated = status === 'loading' && (isRestored || ageMs > displayDurationMs);
   return selectIsSearchAreaLoaded(state) && !isOutdated ? search : null;
+}
+
+/** False while courses are loading. */
+export function selectHasNoCoursesToShow(state: RootState): boolean {
+  const search = selectShownSearch(state);
+  if (search) return search.courses.length === 0;
+  return selectIsDisconnected(state) || selectLocationProblem(state) !== null;
 }
 
 export const selectMatchCriteria = createSelector(

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { datedFiltersSchema, playerCountSchema, radiusKmSchema } from '@/lib/filters';
 import { namedPlaceSchema, originSchema } from '@/lib/origin';
+import { courseSchema } from './courseSchema';
 
 export const settingsSchema = z.object({
   /** Null follows the phone's region. */
@@ -26,6 +27,8 @@ export const favoriteCourseSchema = z.object({
   courseId: z.string(),
   name: z.string(),
   addedAt: z.iso.datetime(),
+  /** The course as last received, for use without a connection. An invalid copy is dropped. */
+  course: courseSchema.optional().catch(undefined),
 });
 
 export const alertSchema = z.object({

@@ -12,7 +12,7 @@ const oldSettings = { ...defaultSettings, units: 'mi' };
 const storedValues = serializeStorage({ favorites: [oldFavorite], settings: oldSettings });
 
 function addNewFavorite({ store }) {
-  store.dispatch(addFavorite(newFavorite.courseId, newFavorite.name));
+  store.dispatch(addFavorite(courses.nineHole));
 }
 
 function listNoticeKeys({ store }): string[] {
@@ -164,4 +164,16 @@ describe('corrupt storage', () => {
     await expectStored(app, 'favorites', [newFavorite]);
     expect(listBackups(app)).toEqual(['[']);
   });
+});
+
+test('a favourite whose copy of the course is invalid is kept without the copy', async () => {
+  const favorites = [{ ...oldFavorite, course: { id: 1 } }];
+  const { store } = await startStore({
+    storedValues: serializeStorage({ favorites }),
+    phone: { isOnline: false },
+  });
+
+  await waitForStart(store);
+
+  expect(store.getState().favorites).toEqual([{ ...oldFavorite, course: undefined }]);
 });

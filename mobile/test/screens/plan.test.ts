@@ -121,7 +121,7 @@ test('Retry after an outage reloads every day', async () => {
   expect(await screen.findByLabelText(/15 January, 1 time/)).toBeOnTheScreen();
 });
 
-test('at large text each day is a line with its own name', async () => {
+test('at large text each cell names its day', async () => {
   await openPlan({ phone: { fontScale: 2 } });
 
   expect(await screen.findByLabelText(/15 January, 10 times/)).toHaveTextContent(/^Fri 15/);

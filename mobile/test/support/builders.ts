@@ -17,8 +17,8 @@ export function buildOrigin(place = places.marbella) {
   return createManualOrigin({ ...place, label: place.name });
 }
 
-export function buildFavorite({ id, name }: Course) {
-  return { courseId: id, name, addedAt: new Date(nowMs).toISOString() };
+export function buildFavorite(course: Course) {
+  return { courseId: course.id, name: course.name, addedAt: new Date(nowMs).toISOString(), course };
 }
 
 export function buildPlaceDetails({ name, region, country, lat, lng, timezone }: Place) {
