@@ -2,6 +2,7 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 import PQueue from 'p-queue';
 import { api } from '@/api/generated';
 import type { Services } from '@/services/types';
+import { batchSearchActions } from './batchSearchActions';
 import { readDeviceSettings } from './lifecycle';
 import { createListeners } from './listeners';
 import { rootReducer } from './rootReducer';
@@ -29,7 +30,7 @@ export function createStore(services: Services): AppStore {
         serializableCheck: false,
       })
         .prepend(createListeners(dependencies))
-        .concat(api.middleware),
+        .concat(api.middleware, batchSearchActions),
   });
   store.dispatch(readDeviceSettings());
   return store;

@@ -140,7 +140,7 @@ describe.skipIf(!dataDirectory)('the app on the production server with real data
     await app.updatePhone({ nowMs: now.plus({ minutes: 3 }).toMillis() });
     await app.resume();
 
-    await app.page.getByText(/^1 of \d+ courses with times/).waitFor();
+    await app.page.getByText(/^1\sof \d+\scourses with times/).waitFor();
     expect(await listTeeTimeLabels(app.page)).toHaveLength(3);
   });
 });
