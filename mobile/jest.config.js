@@ -18,4 +18,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  // Each screen test file loads React Native again, and a worker would grow to 2 GB.
+  workerIdleMemoryLimit: '512MB',
+};
