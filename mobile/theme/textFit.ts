@@ -1,7 +1,7 @@
 import { maxFontScales, textStyles, type TextVariant } from './typography';
 
 /** An upper estimate of a word's mean character width in both typefaces, per point of font size. */
-const characterWidthRatio = 0.65;
+const characterWidthRatio = 0.68;
 
 // Text can always grow this far. A word that does not fit then breaks.
 const guaranteedBodyScale = 2;

@@ -16,8 +16,9 @@ import { bookingMethodIcons } from './bookingMethodIcons';
 export function ContactOnlyHint({ course }: { course: Course }): ReactNode {
   const dispatch = useAppDispatch();
   const { t } = useLocalization();
+  const kinds = listBookingMethods(course).map((method) => method.kind);
 
-  if (listBookingMethods(course).every((method) => method.kind === 'walkIn')) {
+  if (kinds.every((kind) => kind === 'walkIn')) {
     return (
       <Row wraps style={styles.walkInRow}>
         <IconText icon="walk-outline" variant="body" text={t('contact.askAtCourse')} />
@@ -33,7 +34,11 @@ export function ContactOnlyHint({ course }: { course: Course }): ReactNode {
   return (
     <Row>
       <Fill>
-        <IconText icon="call-outline" variant="body" text={t('contact.callOrBook')} />
+        <IconText
+          icon={bookingMethodIcons[kinds.includes('phone') ? 'phone' : 'online']}
+          variant="body"
+          text={t('contact.callOrBook')}
+        />
       </Fill>
       <Icon name="chevron-forward" color="textMuted" />
     </Row>
