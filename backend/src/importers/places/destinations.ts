@@ -1,13 +1,13 @@
 import { groupBy } from '../../collections.ts';
 import { getCountryName } from '../../countries.ts';
 import { destinations, type Destination } from './destinationList.ts';
-import type { DraftPlace } from './towns.ts';
+import { isGeoNamesTown, type DraftPlace } from './towns.ts';
 
 /** Ranks a destination like a large city, above the villages and districts that share its name. */
 const rankingPopulation = 500_000;
 
-function findTown(namesakes: DraftPlace[], areaCode: string): DraftPlace | undefined {
-  return namesakes
+function findTown(sameNameTowns: DraftPlace[], areaCode: string): DraftPlace | undefined {
+  return sameNameTowns
     .filter((town) =>
       [town.countryCode, `${town.countryCode}.${town.regionCode}`].includes(areaCode),
     )
@@ -30,7 +30,7 @@ function toDestinationPlace([name, , , ...otherNames]: Destination, town: DraftP
 
 /** A place for each destination whose town is in `places`, at that town's position. */
 export function buildDestinationPlaces(places: DraftPlace[]): DraftPlace[] {
-  const towns = places.filter((place) => place.id.startsWith('town-'));
+  const towns = places.filter(isGeoNamesTown);
   const townsByName = groupBy(towns, (town) => town.name);
   return destinations.flatMap((destination) => {
     const [, townName, areaCode] = destination;

@@ -4,7 +4,7 @@ import { foldName } from '../../text.ts';
 import { findLandTimezone } from '../timezones.ts';
 import type { PostalRow } from './geonames.ts';
 import { getCountryNames, listSpellings } from './names.ts';
-import type { DraftPlace } from './towns.ts';
+import { isGeoNamesTown, type DraftPlace } from './towns.ts';
 
 /** A postal locality this close to a town of its name is that town. */
 const sameTownRadiusKm = 20;
@@ -31,7 +31,7 @@ function cleanPostalRow(row: PostalRow): PostalRow {
 export function addPostalLocalities(places: DraftPlace[], postalRows: PostalRow[]): DraftPlace[] {
   const countryCodes = new Set(postalRows.map((row) => row.countryCode));
   const towns = places.filter(
-    (place) => countryCodes.has(place.countryCode) && place.id.startsWith('town-'),
+    (place) => countryCodes.has(place.countryCode) && isGeoNamesTown(place),
   );
   const findNearbyTowns = createSpatialIndex(towns, (town) => town);
   const townsByName = groupBy(

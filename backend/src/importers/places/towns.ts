@@ -28,6 +28,11 @@ const seatFeatureCodes = {
 };
 const minCityPopulation = 10_000;
 
+/** False for a division, a postal locality and a destination. */
+export function isGeoNamesTown(place: DraftPlace): boolean {
+  return place.id.startsWith('town-');
+}
+
 function getTownKind({ featureCode, population }: GeoNamesTown): ImportedPlace['kind'] {
   if (featureCode === 'PPLX') return 'locality';
   if (population >= minCityPopulation || /^PPL[AC]$/.test(featureCode)) return 'city';
